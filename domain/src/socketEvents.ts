@@ -1,0 +1,39 @@
+import type { Alert } from './alerts';
+import type { AircraftPosition } from './schemas/aircraft';
+import type { Incident } from './schemas/incident';
+import type { Message } from './schemas/message';
+
+export const INCIDENT_EVENT_NAMES = [
+  'incident:created',
+  'status:changed',
+  'incident:updated',
+] as const;
+export type IncidentEventName = (typeof INCIDENT_EVENT_NAMES)[number];
+
+export interface AircraftPositionEvent extends AircraftPosition {
+  incidentId: string;
+  aircraftId: string;
+}
+
+export interface ServerToClientEvents extends Record<
+  IncidentEventName,
+  (incident: Incident) => void
+> {
+  'message:new': (message: Message) => void;
+  'aircraft:position': (position: AircraftPositionEvent) => void;
+  'alert:new': (alert: Alert) => void;
+  /** The user's role, name or organization changed; the client renews its session. */
+  'session:changed': () => void;
+  /** Events may have been lost; the client refetches. */
+  'sync:required': () => void;
+}
+
+type RoomRequest = (
+  payload: { incidentId: string },
+  acknowledge?: (result: { ok: boolean }) => void,
+) => void;
+
+export interface ClientToServerEvents {
+  'incident:join': RoomRequest;
+  'incident:leave': RoomRequest;
+}
