@@ -1,0 +1,19 @@
+import { build } from 'esbuild';
+import packageJson from './package.json' with { type: 'json' };
+
+// Workspace packages are TypeScript source and are inlined. npm packages stay external, because
+// Knex requires optional drivers that esbuild cannot resolve.
+const external = Object.keys(packageJson.dependencies).filter(
+  (name) => !name.startsWith('@liftline/'),
+);
+
+await build({
+  entryPoints: { main: 'src/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external,
+});

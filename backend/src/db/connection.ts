@@ -1,0 +1,42 @@
+import { camelCase, isPlainObject, mapKeys, memoize, snakeCase } from 'es-toolkit';
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+
+export const CONNECTION_TIMEOUT_MS = 3000;
+
+const convertToSnakeCase = memoize(snakeCase);
+const convertToCamelCase = memoize(camelCase);
+
+/** Converts the keys of a row, or of each row of an array. Values of JSON columns are unchanged. */
+function convertResultKeys(result: unknown): unknown {
+  if (Array.isArray(result)) {
+    return result.map(convertResultKeys);
+  }
+  return isPlainObject(result)
+    ? mapKeys(result, (_value, key) => convertToCamelCase(String(key)))
+    : result;
+}
+
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/**
+ * Creates a connection pool whose rows have the API's form: camelCase keys, ISO 8601 timestamps
+ * and numeric counts. The query builder takes camelCase identifiers; raw SQL uses snake_case.
+ */
+export function createConnectionPool(databaseUrl: string): Knex {
+  return knex({
+    client: 'pg',
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    },
+    pool: { min: 0, max: 10 },
+    acquireConnectionTimeout: 10_000,
+    wrapIdentifier: (identifier, quote) =>
+      quote(identifier === '*' ? identifier : convertToSnakeCase(identifier)),
+    postProcessResponse: convertResultKeys,
+    // Knex warns about connection failures that it also throws; callers log those.
+    log: { warn: () => undefined },
+  });
+}

@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const UNIQUE_VIOLATION = '23505';
+// SQLSTATE classes: 08 connection exception, 53 insufficient resources, 57 operator intervention.
+const UNAVAILABLE_CODE_PATTERN =
+  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+// pg and Knex raise these without a code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /Connection terminated|not queryable|timeout expired|Timeout acquiring a connection/;
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === UNIQUE_VIOLATION &&
+    error.constraint === constraintName
+  );
+}
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  const code = 'code' in error ? String(error.code) : '';
+  return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(error.message);
+}

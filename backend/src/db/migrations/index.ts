@@ -1,0 +1,15 @@
+import { CREATE_ACCOUNTS } from './001_accounts';
+import { CREATE_FLEET_AND_PLACES } from './002_fleet_and_places';
+import { CREATE_INCIDENTS } from './003_incidents';
+
+export interface Migration {
+  name: string;
+  sql: string;
+}
+
+/** Applied in order. A released migration is never edited; a schema change is a new entry. */
+export const MIGRATIONS: Migration[] = [
+  { name: '001_accounts', sql: CREATE_ACCOUNTS },
+  { name: '002_fleet_and_places', sql: CREATE_FLEET_AND_PLACES },
+  { name: '003_incidents', sql: CREATE_INCIDENTS },
+];

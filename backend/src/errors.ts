@@ -1,0 +1,27 @@
+import type { ErrorCode, FieldErrors } from '@liftline/domain';
+
+/** A failure that the API reports to its caller with `code`. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fields?: FieldErrors,
+  ) {
+    super(message);
+  }
+}
+
+export function createValidationError(fields: FieldErrors): ApiError {
+  return new ApiError(
+    'VALIDATION_FAILED',
+    `Validation failed for ${Object.keys(fields).join(', ')}`,
+    fields,
+  );
+}
+
+export function createNotFoundError(recordType: string, recordId: string): ApiError {
+  return new ApiError('NOT_FOUND', `${recordType} ${recordId} was not found`);
+}
+
+/** A failure that the operator must fix. Its message is printed without a stack trace. */
+export class StartupError extends Error {}

@@ -1,0 +1,24 @@
+import { selectIncident } from '../repositories/incidents/incidentDetails';
+import type { Notification } from '../repositories/notifications';
+import type { ServiceContext } from '../services/context';
+import { getOrganizationRoom, getUserRoom } from './rooms';
+import type { SocketServer } from './socketTypes';
+
+/** Emits the socket event for a database notification to this process's sockets. */
+export async function relayNotification(
+  { database }: ServiceContext,
+  io: SocketServer,
+  notification: Notification,
+): Promise<void> {
+  switch (notification.kind) {
+    case 'incident': {
+      const incident = await selectIncident(database, notification.incidentId);
+      const rooms = [incident.requestingOrgId, incident.transportOrgId].map(getOrganizationRoom);
+      io.to(rooms).emit(notification.eventName, incident);
+      break;
+    }
+    case 'alert':
+      io.to(getUserRoom(notification.userId)).emit('alert:new', notification.alert);
+      break;
+  }
+}

@@ -1,0 +1,20 @@
+import type { Alert, IncidentEventName } from '@liftline/domain';
+import type { Knex } from 'knex';
+
+export const NOTIFICATION_CHANNEL = 'liftline';
+
+/** PostgreSQL limits a payload to 8,000 bytes, so a notification names a record by id. */
+export type Notification =
+  | { kind: 'incident'; eventName: IncidentEventName; incidentId: string }
+  | { kind: 'alert'; userId: string; alert: Alert };
+
+/** Inside a transaction, every server process receives the notification after the commit. */
+export async function publishNotification(
+  database: Knex,
+  notification: Notification,
+): Promise<void> {
+  await database.raw('select pg_notify(?, ?)', [
+    NOTIFICATION_CHANNEL,
+    JSON.stringify(notification),
+  ]);
+}

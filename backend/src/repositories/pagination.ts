@@ -1,0 +1,60 @@
+import { idSchema, notesSchema, type Page, type PageQuery } from '@liftline/domain';
+import type { Knex } from 'knex';
+import { z } from 'zod';
+import { createValidationError } from '../errors';
+
+/** A total order for keyset pagination: by `sortExpression`, then by `idColumn`. */
+export interface SortOrder<Row> {
+  /** SQL written in this repository layer, never request input. */
+  sortExpression: string;
+  sortType: keyof typeof SORT_VALUE_SCHEMAS;
+  idColumn: string;
+  direction: 'asc' | 'desc';
+  getSortValue: (row: Row) => string;
+}
+
+const UUID_LENGTH = 36;
+
+const SORT_VALUE_SCHEMAS = {
+  text: notesSchema,
+  // PostgreSQL has no year 0.
+  timestamp: z.iso.datetime().refine((timestamp) => !timestamp.startsWith('0000')),
+};
+
+function decodeCursor(cursor: string, sortType: keyof typeof SORT_VALUE_SCHEMAS): [string, string] {
+  const text = Buffer.from(cursor, 'base64url').toString();
+  const result = z
+    .tuple([SORT_VALUE_SCHEMAS[sortType], idSchema])
+    .safeParse([text.slice(UUID_LENGTH), text.slice(0, UUID_LENGTH)]);
+  if (!result.success) {
+    throw createValidationError({ cursor: 'cursor must be the nextCursor of an earlier page' });
+  }
+  return result.data;
+}
+
+export async function selectPage<Row extends { id: string }>(
+  query: Knex.QueryBuilder,
+  order: SortOrder<Row>,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> {
+  const { sortExpression, idColumn, direction } = order;
+  if (cursor) {
+    const operator = direction === 'asc' ? '>' : '<';
+    query.whereRaw(
+      `(${sortExpression}, ${idColumn}) ${operator} (?, ?)`,
+      decodeCursor(cursor, order.sortType),
+    );
+  }
+  const rows = (await query
+    .orderByRaw(`${sortExpression} ${direction}, ${idColumn} ${direction}`)
+    .limit(limit + 1)) as Row[];
+
+  const items = rows.slice(0, limit);
+  const lastItem = rows.length > limit ? items.at(-1) : undefined;
+  return {
+    items,
+    nextCursor: lastItem
+      ? Buffer.from(lastItem.id + order.getSortValue(lastItem)).toString('base64url')
+      : null,
+  };
+}

@@ -1,0 +1,4 @@
+import { Router } from 'express';
+import { postLogin } from '../controllers/authController';
+
+export const authRouter = Router().post('/auth/login', postLogin);

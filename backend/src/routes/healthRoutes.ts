@@ -1,0 +1,4 @@
+import { Router } from 'express';
+import { getHealth } from '../controllers/healthController';
+
+export const healthRouter = Router().get('/health', getHealth);
