@@ -8,7 +8,7 @@ const external = Object.keys(packageJson.dependencies).filter(
 );
 
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -39,13 +39,16 @@ const serverSettingsSchema = z.object({
     .default('info'),
 });
 
-const settingsSchema = serverSettingsSchema.extend({
+const mailSettingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be a sender address').includes('@'),
 });
 
+const settingsSchema = serverSettingsSchema.extend(mailSettingsSchema.shape);
+
 /** What `startApiServer` needs. The mail settings belong to the mailer that is handed to it. */
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
+export type MailSettings = z.infer<typeof mailSettingsSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
 function parseEnvironment<Output>(
@@ -67,4 +70,13 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
 
 export function readServerSettings(environment: NodeJS.ProcessEnv): ServerSettings {
   return parseEnvironment(serverSettingsSchema, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(serverSettingsSchema.pick({ DATABASE_URL: true }), environment)
+    .DATABASE_URL;
+}
+
+export function readMailSettings(environment: NodeJS.ProcessEnv): MailSettings {
+  return parseEnvironment(mailSettingsSchema, environment);
 }

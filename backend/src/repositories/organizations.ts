@@ -14,3 +14,19 @@ export async function insertOrganization(
 export async function selectOrganization(database: Knex, orgId: string): Promise<Organization> {
   return getOnlyRow(await database<Organization>('organizations').where({ id: orgId }));
 }
+
+/** Every organization by name, with the ids of those that it is linked to in either direction. */
+export function selectAllOrganizations(
+  database: Knex,
+): Promise<(Organization & { linkedOrgIds: string[] })[]> {
+  return database('organizations')
+    .select(
+      '*',
+      database.raw(`array(
+        select transport_org_id from organization_links where requesting_org_id = organizations.id
+        union all
+        select requesting_org_id from organization_links where transport_org_id = organizations.id
+      ) as linked_org_ids`),
+    )
+    .orderByRaw('lower(name), id');
+}
