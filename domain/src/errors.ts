@@ -23,5 +23,11 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 export type FieldErrors = Record<string, string>;
 
 export interface ErrorResponse {
-  error: { code: ErrorCode; message: string; fields?: FieldErrors };
+  error: {
+    code: ErrorCode;
+    message: string;
+    fields?: FieldErrors;
+    /** The headers of an imported file whose columns were not recognized. */
+    headers?: string[];
+  };
 }

@@ -2,6 +2,7 @@ export * from './alerts';
 export * from './errors';
 export * from './geography/distance';
 export * from './geography/formatCoordinates';
+export * from './geography/parseCoordinates';
 export * from './incidentRules';
 export * from './permissions';
 export * from './schemas/aircraft';

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema, shortTextSchema, type Coordinates } from './fields';
+import {
+  createRequiredTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+  MAX_NAME_LENGTH,
+  notesSchema,
+  shortTextSchema,
+  type Coordinates,
+} from './fields';
+import { pageQuerySchema } from './pagination';
 
 export const PLACE_KINDS = ['landing_zone', 'hospital'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
@@ -17,13 +26,78 @@ export interface Place extends Required<NamedLocation> {
   kind: PlaceKind;
 }
 
+export type PlaceCounts = Record<PlaceKind, number>;
+
+const placeKindSchema = z.enum(PLACE_KINDS, 'Choose landing zone or hospital');
+
+const placeFieldsSchema = z.object({
+  kind: placeKindSchema,
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name'),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  address: shortTextSchema,
+  notes: notesSchema,
+});
+
+export const placeInputSchema = placeFieldsSchema.extend({
+  address: shortTextSchema.default(''),
+  notes: notesSchema.default(''),
+});
+export type PlaceInput = z.infer<typeof placeInputSchema>;
+
+export const placeUpdateSchema = placeFieldsSchema.partial();
+export type PlaceUpdate = z.infer<typeof placeUpdateSchema>;
+
+export const placeListQuerySchema = pageQuerySchema.extend({
+  kind: placeKindSchema.optional(),
+  q: shortTextSchema.optional(),
+});
+export type PlaceListQuery = z.infer<typeof placeListQuerySchema>;
+
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 50_000;
+
+export const placeImportQuerySchema = z.object({
+  kind: placeKindSchema,
+  dryRun: z.stringbool().default(false),
+  nameColumn: shortTextSchema.optional(),
+  latColumn: shortTextSchema.optional(),
+  lngColumn: shortTextSchema.optional(),
+  /** An empty value imports the places without addresses. */
+  addressColumn: shortTextSchema.optional(),
+});
+export type PlaceImportQuery = z.infer<typeof placeImportQuerySchema>;
+
+export interface SkippedRow {
+  lineNumber: number;
+  reason: string;
+}
+
+export interface PlaceImportResult {
+  /** In a dry run, the number of places that the import would add. */
+  importedCount: number;
+  skippedRows: SkippedRow[];
+  headers: string[];
+  /** The header that each field was read from. */
+  columns: { name: string; lat: string; lng: string; address: string | null };
+  /** The first three imported places. */
+  sampleRows: PlaceInput[];
+}
+
 const numberParameterSchema = z.string().trim().min(1).transform(Number);
 
-export const placeSearchQuerySchema = z.object({
-  q: shortTextSchema.default(''),
-  lat: numberParameterSchema.pipe(latitudeSchema).optional(),
-  lng: numberParameterSchema.pipe(longitudeSchema).optional(),
+export const reverseGeocodeQuerySchema = z.object({
+  lat: numberParameterSchema.pipe(latitudeSchema),
+  lng: numberParameterSchema.pipe(longitudeSchema),
 });
+
+export interface ReverseGeocodeResult {
+  address: string | null;
+}
+
+export const placeSearchQuerySchema = reverseGeocodeQuerySchema
+  .partial()
+  .extend({ q: shortTextSchema.default('') });
 export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
 
 export interface PlaceSearchResults {
