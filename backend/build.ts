@@ -8,7 +8,11 @@ const external = Object.keys(packageJson.dependencies).filter(
 );
 
 await build({
-  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    cli: 'src/cli/main.ts',
+    passwordWorker: 'src/gateways/passwordWorker.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

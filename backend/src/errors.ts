@@ -11,6 +11,12 @@ export class ApiError extends Error {
   }
 }
 
+export class RateLimitError extends ApiError {
+  constructor(readonly retryAfterSeconds: number) {
+    super('RATE_LIMITED', `Too many attempts; retry after ${retryAfterSeconds} seconds`);
+  }
+}
+
 export function createValidationError(fields: FieldErrors): ApiError {
   return new ApiError(
     'VALIDATION_FAILED',

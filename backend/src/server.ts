@@ -7,6 +7,7 @@ import type { ServerSettings } from './config/settings';
 import { openDatabase } from './db/openDatabase';
 import type { Mailer } from './gateways/mailer';
 import type { PushGateway, PushGatewayDependencies } from './gateways/pushGateway';
+import { startSessionCleanupJob } from './jobs/sessionCleanupJob';
 import { startRealtime } from './realtime/startRealtime';
 import type { ServiceContext } from './services/context';
 
@@ -35,9 +36,11 @@ export async function startApiServer({
   const realtime = await startRealtime(httpServer, context);
   await once(httpServer.listen(settings.PORT), 'listening');
   const { port } = httpServer.address() as AddressInfo;
+  const stopSessionCleanupJob = startSessionCleanupJob(context);
   logger.info('Server is listening', { port });
 
   async function stop() {
+    await stopSessionCleanupJob();
     await realtime.close();
     await database.destroy();
   }

@@ -1,9 +1,14 @@
 import { Command } from 'commander';
 import { ApiError, StartupError } from '../errors';
+import { createOrganizationCommand } from './createOrganizationCommand';
+import { linkOrganizationsCommand, unlinkOrganizationsCommand } from './linkCommands';
 import { listOrganizationsCommand } from './listOrganizationsCommand';
 
 const program = new Command('liftline')
   .description('Operator commands. Each prints its result as one JSON line on stdout.')
+  .addCommand(createOrganizationCommand)
+  .addCommand(linkOrganizationsCommand)
+  .addCommand(unlinkOrganizationsCommand)
   .addCommand(listOrganizationsCommand);
 
 /** A failure that the operator can correct is one line. Any other keeps its stack trace. */

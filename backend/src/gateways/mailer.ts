@@ -1,5 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
-import type { Settings } from '../config/settings';
+import type { MailSettings } from '../config/settings';
 
 export interface Email {
   to: string;
@@ -12,11 +13,29 @@ export interface Mailer {
   send(email: Email): Promise<void>;
 }
 
-export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = nodemailer.createTransport(settings.SMTP_URL);
+// Below the app's 15 s request timeout, so that an administrator learns of the failure.
+const SEND_TIMEOUT_MS = 10_000;
+
+async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The SMTP server did not accept the message within ${timeoutMs} ms`);
+}
+
+export function createSmtpMailer(settings: MailSettings, timeoutMs = SEND_TIMEOUT_MS): Mailer {
+  const transport = nodemailer.createTransport({
+    url: settings.SMTP_URL,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
   return {
     async send(email) {
-      await transport.sendMail({ ...email, from: settings.MAIL_FROM });
+      // The transport's timeouts release the socket, but each bounds only one step of the exchange.
+      await Promise.race([
+        rejectAfterTimeout(timeoutMs),
+        transport.sendMail({ ...email, from: settings.MAIL_FROM }),
+      ]);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import { authenticateToken } from '../services/auth/authenticateToken';
+import { limitUserCalls } from './limitUserCalls';
 import { getServiceContext } from './requestContext';
 
 function readBearerToken(request: Request): string {
@@ -8,12 +9,12 @@ function readBearerToken(request: Request): string {
 
 export async function authenticateRequest(
   request: Request,
-  _response: Response,
+  response: Response,
   next: NextFunction,
 ): Promise<void> {
   request.userContext = await authenticateToken(
     getServiceContext(request),
     readBearerToken(request),
   );
-  next();
+  await limitUserCalls(request, response, next);
 }

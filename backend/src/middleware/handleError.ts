@@ -3,7 +3,7 @@ import type { NextFunction, Request, Response } from 'express';
 import { ZodError } from 'zod';
 import { describeError } from '../config/logger';
 import { isDatabaseUnavailable } from '../db/databaseErrors';
-import { ApiError, createValidationError } from '../errors';
+import { ApiError, createValidationError, RateLimitError } from '../errors';
 import { getServiceContext } from './requestContext';
 import { getRoutePattern } from './requestLogger';
 
@@ -60,6 +60,9 @@ export function handleError(
       route: `${request.method} ${getRoutePattern(request)}`,
       ...describeError(error),
     });
+  }
+  if (error instanceof RateLimitError) {
+    response.set('Retry-After', String(error.retryAfterSeconds));
   }
   response.status(httpStatus).json({ error: { code, message, fields } });
 }

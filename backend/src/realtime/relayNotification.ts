@@ -2,6 +2,7 @@ import { selectIncident } from '../repositories/incidents/incidentDetails';
 import type { Notification } from '../repositories/notifications';
 import type { ServiceContext } from '../services/context';
 import { getOrganizationRoom, getUserRoom } from './rooms';
+import { announceSessionChange, getRoomSockets, recheckSessions } from './socketSessions';
 import type { SocketServer } from './socketTypes';
 
 /** Emits the socket event for a database notification to this process's sockets. */
@@ -17,6 +18,15 @@ export async function relayNotification(
       io.to(rooms).emit(notification.eventName, incident);
       break;
     }
+    case 'sessionsRevoked':
+      await recheckSessions(database, getRoomSockets(io, getUserRoom(notification.userId)));
+      break;
+    case 'userChanged':
+      await announceSessionChange(database, io, getUserRoom(notification.userId));
+      break;
+    case 'organizationChanged':
+      await announceSessionChange(database, io, getOrganizationRoom(notification.orgId));
+      break;
     case 'alert':
       io.to(getUserRoom(notification.userId)).emit('alert:new', notification.alert);
       break;

@@ -6,10 +6,11 @@ import { authenticateSocket } from './authenticateSocket';
 import { handleConnection } from './handleConnection';
 import { startNotificationListener } from './notificationListener';
 import { relayNotification } from './relayNotification';
+import { recheckSessions } from './socketSessions';
 import type { SocketServer } from './socketTypes';
 
 export async function startRealtime(httpServer: HttpServer, context: ServiceContext) {
-  const { logger, settings } = context;
+  const { database, logger, settings } = context;
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: 64 * 1024,
@@ -17,8 +18,22 @@ export async function startRealtime(httpServer: HttpServer, context: ServiceCont
     pingInterval: 10_000,
     pingTimeout: 8000,
   });
+
+  function logRecheckFailure(error: unknown) {
+    logger.error('Socket session recheck failed', describeError(error));
+  }
+
+  async function resynchronizeSockets() {
+    await recheckSessions(database, [...io.sockets.sockets.values()]);
+    io.emit('sync:required');
+  }
+
   io.use((socket, next) => void authenticateSocket(context, socket, next));
-  io.on('connection', (socket) => handleConnection(context, socket));
+  io.on('connection', (socket) => {
+    handleConnection(context, socket);
+    // A revocation that was relayed during the handshake found this socket in no room.
+    recheckSessions(database, [socket]).catch(logRecheckFailure);
+  });
 
   const stopListener = await startNotificationListener({
     databaseUrl: settings.DATABASE_URL,
@@ -30,7 +45,7 @@ export async function startRealtime(httpServer: HttpServer, context: ServiceCont
         });
       });
     },
-    onReconnect: () => io.emit('sync:required'),
+    onReconnect: () => void resynchronizeSockets().catch(logRecheckFailure),
     onError: (error) =>
       logger.warn('Notification listener lost its connection', describeError(error)),
   });

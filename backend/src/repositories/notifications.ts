@@ -6,6 +6,9 @@ export const NOTIFICATION_CHANNEL = 'liftline';
 /** PostgreSQL limits a payload to 8,000 bytes, so a notification names a record by id. */
 export type Notification =
   | { kind: 'incident'; eventName: IncidentEventName; incidentId: string }
+  | { kind: 'sessionsRevoked'; userId: string }
+  | { kind: 'userChanged'; userId: string }
+  | { kind: 'organizationChanged'; orgId: string }
   | { kind: 'alert'; userId: string; alert: Alert };
 
 /** Inside a transaction, every server process receives the notification after the commit. */

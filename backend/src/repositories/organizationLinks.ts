@@ -1,4 +1,4 @@
-import type { Page, PageQuery, TransportCompany } from '@liftline/domain';
+import type { LinkedOrganization, Page, PageQuery, TransportCompany } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { AIRCRAFT_IS_AVAILABLE } from './aircraft';
 import { selectPage } from './pagination';
@@ -25,11 +25,48 @@ export async function insertOrganizationLink(
   await database('organizationLinks').insert(link).onConflict().ignore();
 }
 
+export async function deleteOrganizationLink(
+  database: Knex,
+  link: OrganizationLink,
+): Promise<void> {
+  await database('organizationLinks').where(link).delete();
+}
+
 export async function hasOrganizationLink(
   database: Knex,
   link: OrganizationLink,
 ): Promise<boolean> {
   return (await database<OrganizationLink>('organizationLinks').where(link).first()) !== undefined;
+}
+
+/** Links in both directions, ordered by name. */
+export function selectLinkedOrganizations(
+  database: Knex,
+  orgId: string,
+  pageQuery: PageQuery,
+): Promise<Page<LinkedOrganization>> {
+  const query = database('organizations')
+    .select('id', 'name', 'kind', 'dispatchPhone')
+    .whereRaw(
+      `id in (
+        select transport_org_id from organization_links where requesting_org_id = :orgId
+        union all
+        select requesting_org_id from organization_links where transport_org_id = :orgId
+      )`,
+      { orgId },
+    );
+
+  return selectPage<LinkedOrganization>(
+    query,
+    {
+      sortExpression: 'name',
+      sortType: 'text',
+      idColumn: 'id',
+      direction: 'asc',
+      getSortValue: (organization) => organization.name,
+    },
+    pageQuery,
+  );
 }
 
 /** Oldest link first. */

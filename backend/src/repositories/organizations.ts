@@ -1,4 +1,4 @@
-import type { Organization } from '@liftline/domain';
+import type { Organization, OrganizationUpdate } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { getOnlyRow } from './rows';
 
@@ -13,6 +13,18 @@ export async function insertOrganization(
 
 export async function selectOrganization(database: Knex, orgId: string): Promise<Organization> {
   return getOnlyRow(await database<Organization>('organizations').where({ id: orgId }));
+}
+
+export function findOrganization(database: Knex, orgId: string): Promise<Organization | undefined> {
+  return database<Organization>('organizations').where({ id: orgId }).first();
+}
+
+export async function updateOrganizationRow(
+  database: Knex,
+  orgId: string,
+  changes: OrganizationUpdate,
+): Promise<void> {
+  await database<Organization>('organizations').where({ id: orgId }).update(changes);
 }
 
 /** Every organization by name, with the ids of those that it is linked to in either direction. */

@@ -4,6 +4,7 @@ import { healthRouter } from './healthRoutes';
 import { incidentRouter } from './incidentRoutes';
 import { organizationRouter } from './organizationRoutes';
 import { placeRouter } from './placeRoutes';
+import { userRouter } from './userRoutes';
 
 export const routers = [
   incidentRouter,
@@ -12,4 +13,5 @@ export const routers = [
   healthRouter,
   organizationRouter,
   placeRouter,
+  userRouter,
 ];

@@ -1,9 +1,15 @@
 import { Router } from 'express';
-import { getTransportCompanies } from '../controllers/organizationController';
-import { authenticateRequest } from '../middleware/authenticateRequest';
-
-export const organizationRouter = Router().get(
-  '/transport-companies',
-  authenticateRequest,
+import {
+  getOrganizationLinks,
   getTransportCompanies,
-);
+  patchOrganization,
+} from '../controllers/organizationController';
+import { authenticateRequest } from '../middleware/authenticateRequest';
+import { authorizeAction } from '../middleware/authorizeAction';
+
+const administratorGuards = [authenticateRequest, authorizeAction('manageOrganization')];
+
+export const organizationRouter = Router()
+  .get('/transport-companies', authenticateRequest, getTransportCompanies)
+  .patch('/organization', administratorGuards, patchOrganization)
+  .get('/organization/links', administratorGuards, getOrganizationLinks);

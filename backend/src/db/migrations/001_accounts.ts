@@ -35,7 +35,18 @@ export const CREATE_ACCOUNTS = `
     user_id uuid not null references users,
     push_token text unique,
     push_platform text,
-    created_at timestamptz(3) not null default now()
+    created_at timestamptz(3) not null default now(),
+    expires_at timestamptz(3) not null
   );
   create index on sessions (user_id);
+  create index on sessions (expires_at);
+
+  create table verification_codes (
+    id bigint primary key generated always as identity,
+    user_id uuid not null references users,
+    purpose text not null check (purpose in ('invitation', 'reset')),
+    code_hash text not null unique,
+    expires_at timestamptz(3) not null
+  );
+  create index on verification_codes (user_id);
 `;

@@ -11,7 +11,7 @@ export async function authenticateToken(
   const claims = verifyToken(context.settings.JWT_SECRET, token);
   const actor = await findActor(context.database, claims.sid);
   if (!actor) {
-    throw new ApiError('UNAUTHENTICATED', 'The session has been revoked');
+    throw new ApiError('UNAUTHENTICATED', 'The session has expired or been revoked');
   }
   if (!actor.active) {
     throw new ApiError('ACCOUNT_DISABLED', `User ${actor.userId} is disabled`);
