@@ -8,6 +8,7 @@ const external = Object.keys(packageJson.dependencies).filter(
 );
 
 await build({
+  absWorkingDir: import.meta.dirname,
   entryPoints: {
     main: 'src/main.ts',
     cli: 'src/cli/main.ts',

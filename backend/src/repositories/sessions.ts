@@ -48,8 +48,8 @@ export async function findActor(database: Knex, sessionId: string): Promise<Acto
 }
 
 /** An expired or revoked session has no row in the result. */
-export function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
-  return buildActorQuery(database).whereIn('sessions.id', sessionIds);
+export async function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
+  return await buildActorQuery(database).whereIn('sessions.id', sessionIds);
 }
 
 export async function extendSession(database: Knex, sessionId: string): Promise<void> {

@@ -8,8 +8,9 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one database, which each test file copies. */
+/** Builds the bundle that builtServer.ts runs. Migrates one database, which each test file copies. */
 export async function setup(project: TestProject) {
+  await import('../../build');
   const template = await createTemporaryDatabase();
   const database = await openDatabase(template.url);
   await database.destroy();
