@@ -12,6 +12,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     cli: 'src/cli/main.ts',
+    geoNamesWorker: 'src/db/bundledAddresses/geoNamesWorker.js',
     passwordWorker: 'src/gateways/passwordWorker.js',
   },
   outdir: 'dist',

@@ -6,6 +6,8 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly fields?: FieldErrors,
+    /** The headers of an imported file, from which the caller can choose columns. */
+    readonly headers?: string[],
   ) {
     super(message);
   }
@@ -17,11 +19,12 @@ export class RateLimitError extends ApiError {
   }
 }
 
-export function createValidationError(fields: FieldErrors): ApiError {
+export function createValidationError(fields: FieldErrors, headers?: string[]): ApiError {
   return new ApiError(
     'VALIDATION_FAILED',
     `Validation failed for ${Object.keys(fields).join(', ')}`,
     fields,
+    headers,
   );
 }
 

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { ApiError, StartupError } from '../errors';
 import { createOrganizationCommand } from './createOrganizationCommand';
+import { importAddressesCommand } from './importAddressesCommand';
 import { linkOrganizationsCommand, unlinkOrganizationsCommand } from './linkCommands';
 import { listOrganizationsCommand } from './listOrganizationsCommand';
 
@@ -9,6 +10,7 @@ const program = new Command('liftline')
   .addCommand(createOrganizationCommand)
   .addCommand(linkOrganizationsCommand)
   .addCommand(unlinkOrganizationsCommand)
+  .addCommand(importAddressesCommand)
   .addCommand(listOrganizationsCommand);
 
 /** A failure that the operator can correct is one line. Any other keeps its stack trace. */

@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
 import { StartupError } from '../errors';
+import { loadBundledAddresses } from './bundledAddresses/loadBundledAddresses';
 import { createConnectionPool } from './connection';
 import { migrateDatabase } from './migrate';
 
@@ -16,10 +17,11 @@ export async function verifyConnection(database: Knex): Promise<void> {
   }
 }
 
-/** Connects to PostgreSQL and brings its schema up to date. */
+/** Connects to PostgreSQL, brings its schema up to date and loads the bundled address data. */
 export async function openDatabase(databaseUrl: string): Promise<Knex> {
   const database = createConnectionPool(databaseUrl);
   await verifyConnection(database);
   await migrateDatabase(database);
+  await loadBundledAddresses(database);
   return database;
 }

@@ -53,7 +53,7 @@ export function handleError(
   response: Response<ErrorResponse>,
   _next: NextFunction,
 ): void {
-  const { code, message, fields } = convertToApiError(error);
+  const { code, message, fields, headers } = convertToApiError(error);
   const httpStatus = HTTP_STATUS_BY_ERROR_CODE[code];
   if (httpStatus >= 500) {
     getServiceContext(request).logger.error('Request failed', {
@@ -64,5 +64,5 @@ export function handleError(
   if (error instanceof RateLimitError) {
     response.set('Retry-After', String(error.retryAfterSeconds));
   }
-  response.status(httpStatus).json({ error: { code, message, fields } });
+  response.status(httpStatus).json({ error: { code, message, fields, headers } });
 }

@@ -7,7 +7,7 @@ import {
 import { parseGridReference } from './parseGridReference';
 import { createInvalidResult, type CoordinateResult, type ParsedCoordinates } from './parseResult';
 
-export type { ParsedCoordinates };
+export type { CoordinateResult, ParsedCoordinates };
 
 const MAX_TEXT_LENGTH = 200;
 

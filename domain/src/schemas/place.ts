@@ -63,7 +63,7 @@ export const placeImportQuerySchema = z.object({
   nameColumn: shortTextSchema.optional(),
   latColumn: shortTextSchema.optional(),
   lngColumn: shortTextSchema.optional(),
-  /** An empty value imports the places without addresses. */
+  /** An empty value ignores a recognized address column. */
   addressColumn: shortTextSchema.optional(),
 });
 export type PlaceImportQuery = z.infer<typeof placeImportQuerySchema>;

@@ -1,0 +1,61 @@
+import { getDistanceMeters, type Coordinates, type NamedLocation } from '@liftline/domain';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Knex } from 'knex';
+import { selectNearestAddresses } from '../../repositories/addresses';
+import type { NearestRowsFilter } from '../../repositories/nearestRows';
+import { selectMatchingTowns, selectZipCodes, type Town } from '../../repositories/towns';
+import { buildNameQuery, listSearchTerms } from '../../search/searchTerms';
+import { formatAddress } from './addressText';
+
+/** Matching towns keep this many results, however many street addresses are nearer. */
+const RESERVED_TOWN_COUNT = 2;
+
+function countMatchingWords(words: string[], text: string): number {
+  const terms = listSearchTerms(text);
+  return words.filter((word) => terms.includes(word)).length;
+}
+
+function convertTownToLocation(row: Town): NamedLocation {
+  const { town, state, lat, lng } = row;
+  return { name: formatAddress({ town, state }), address: formatAddress(row), lat, lng };
+}
+
+async function searchTowns(
+  database: Knex,
+  words: string[],
+  filter: NearestRowsFilter,
+): Promise<Town[]> {
+  const zips = words.filter((word) => /^\d{5}$/.test(word));
+  if (zips.length === 0) {
+    return selectMatchingTowns(database, filter);
+  }
+  const zipCodes = await selectZipCodes(database, zips);
+  return zipCodes.filter(
+    (zipCode) => countMatchingWords(words, formatAddress(zipCode)) === words.length,
+  );
+}
+
+/** Returns the towns, ZIP codes and street addresses that match `words`, nearest first. */
+export async function searchAddresses(
+  database: Knex,
+  words: string[],
+  origin: Coordinates,
+  limit: number,
+): Promise<NamedLocation[]> {
+  const textQuery = buildNameQuery(words);
+  const [towns, addressRows] = await Promise.all([
+    searchTowns(database, words, { origin, textQuery, limit }),
+    // A large complex has several rows with one address.
+    selectNearestAddresses(database, { origin, textQuery, limit: 2 * limit }),
+  ]);
+
+  const streetLocations = uniqBy(addressRows, ({ address }) => address)
+    // A town's name or ZIP code alone asks for the town, not for the houses in it.
+    .filter(({ streetLine }) => towns.length === 0 || countMatchingWords(words, streetLine) > 0)
+    .map(({ streetLine, ...location }) => ({ name: streetLine, ...location }));
+  const locations = towns
+    .map(convertTownToLocation)
+    .toSpliced(RESERVED_TOWN_COUNT, 0, ...streetLocations)
+    .slice(0, limit);
+  return sortBy(locations, [(location) => getDistanceMeters(origin, location)]);
+}
