@@ -1,5 +1,5 @@
 import { hasPermission, type Action, type Principal } from './permissions';
-import type { Incident } from './schemas/incident';
+import type { Incident, Turndown } from './schemas/incident';
 import type { IncidentType } from './schemas/incidentRequest';
 import type { NamedLocation } from './schemas/place';
 import { getNextStatus, isFinalStatus, isStatusBefore, type IncidentStatus } from './status';
@@ -59,6 +59,28 @@ export function isTransitionAllowed(state: IncidentState, targetStatus: Incident
   const action = getStatusAction(targetStatus);
   const isOutOfOrder = action === 'advanceIncident' && targetStatus !== getNextStatus(state.status);
   return isActionAllowedInState(state, action) && !isOutOfOrder;
+}
+
+/** True when the company declined or aborted, after which the transport can be requested again. */
+export function isTurnedDown({ status, abort }: IncidentState): boolean {
+  return status === 'declined' || abort !== null;
+}
+
+/** Returns the decline or abort of the incident's own company. */
+export function getCompanyTurndown(incident: Incident): Turndown | undefined {
+  const category = incident.abort?.category ?? incident.declineCategory;
+  const reason = incident.abort?.reason ?? incident.declineReason;
+  return category && reason
+    ? { organizationName: incident.transportOrg.name, category, reason }
+    : undefined;
+}
+
+/** Returns the turndowns that a repeated request must disclose, oldest first. */
+export function listCarriedTurndowns(previousIncident: Incident): Turndown[] {
+  const companyTurndown = getCompanyTurndown(previousIncident);
+  return companyTurndown
+    ? [...previousIncident.turndowns, companyTurndown]
+    : previousIncident.turndowns;
 }
 
 export const SAME_HOSPITAL_MESSAGE = 'Choose two different hospitals';

@@ -20,7 +20,6 @@ export const ROLES_BY_ORGANIZATION_KIND: Record<OrganizationKind, readonly Role[
 };
 
 const PERMISSIONS = {
-  readIncidents: { roles: ROLES },
   sendMessage: { roles: ROLES },
   createSceneCall: { roles: ['dispatcher', 'ems'] },
   createTransfer: { roles: ['dispatcher'] },

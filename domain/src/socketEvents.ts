@@ -22,6 +22,8 @@ export interface ServerToClientEvents extends Record<
   'message:new': (message: Message) => void;
   'aircraft:position': (position: AircraftPositionEvent) => void;
   'alert:new': (alert: Alert) => void;
+  /** An aircraft of the user's company was added, edited or removed. */
+  'fleet:changed': () => void;
   /** The user's role, name or organization changed; the client renews its session. */
   'session:changed': () => void;
   /** Events may have been lost; the client refetches. */

@@ -44,6 +44,8 @@ export function createPhoneSchema(message: string) {
 export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
 export const notesSchema = createTextSchema(MAX_NOTES_LENGTH);
 export const idSchema = z.guid().toLowerCase();
+/** An idempotency key, unique per user. */
+export const clientIdSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'clientId is required');
 
 const LATITUDE_MESSAGE = 'Enter a latitude between -90 and 90';
 const LONGITUDE_MESSAGE = 'Enter a longitude between -180 and 180';

@@ -1,7 +1,20 @@
 import { z } from 'zod';
 import { INCIDENT_STATUSES } from '../status';
-import { createIntegerSchema, idSchema } from './fields';
-import { categorizedReasonSchema } from './incidentRequest';
+import {
+  createIntegerSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  shortTextSchema,
+} from './fields';
+import {
+  categorizedReasonSchema,
+  contactSchema,
+  sceneSchema,
+  stakeholderSchema,
+  transferSchema,
+  unlistedHospitalSchema,
+} from './incidentRequest';
 
 export const MAX_ETA_MINUTES = 600;
 
@@ -21,3 +34,27 @@ export const statusChangeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.enum(INCIDENT_STATUSES).exclude(['accepted', 'declined']) }),
 ]);
 export type StatusChange = z.infer<typeof statusChangeSchema>;
+
+export const acknowledgementSchema = z.object({ version: z.int32().positive() });
+
+export const incidentUpdateSchema = z
+  .object({
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    address: shortTextSchema,
+    placeId: idSchema.nullable(),
+    sendingHospitalId: idSchema,
+    sendingHospital: unlistedHospitalSchema,
+    receivingHospitalId: idSchema,
+    receivingHospital: unlistedHospitalSchema,
+    stakeholder: stakeholderSchema.partial(),
+    scene: sceneSchema.partial(),
+    contact: contactSchema.partial(),
+    transfer: transferSchema.partial(),
+  })
+  .partial()
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ['lng'],
+    message: 'lat and lng must be sent together',
+  });
+export type IncidentUpdate = z.infer<typeof incidentUpdateSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { TRANSPORT_MODES } from './aircraft';
 import {
+  clientIdSchema,
   coordinatesSchema,
   createIntegerSchema,
   createPhoneSchema,
@@ -37,10 +38,11 @@ export const categorizedReasonSchema = z.object({
 });
 export type CategorizedReason = z.infer<typeof categorizedReasonSchema>;
 
+// The section schemas have no defaults, so that a partial update leaves omitted fields alone.
 export const stakeholderSchema = z.object({
-  agency: shortTextSchema.default(''),
-  unitId: shortTextSchema.default(''),
-  receivingFacility: shortTextSchema.default(''),
+  agency: shortTextSchema,
+  unitId: shortTextSchema,
+  receivingFacility: shortTextSchema,
 });
 export type Stakeholder = z.infer<typeof stakeholderSchema>;
 
@@ -48,24 +50,22 @@ export const sceneSchema = z.object({
   patientCount: createIntegerSchema(1, MAX_PATIENT_COUNT, 'Enter 1 to 10 patients'),
   ageGroup: z.enum(AGE_GROUPS, 'Choose an age group'),
   complaint: createRequiredTextSchema(200, 'Enter the chief complaint'),
-  weightKg: createIntegerSchema(1, 300, 'Enter a weight from 1 to 300 kg (2 to 661 lb)')
-    .nullable()
-    .default(null),
-  hazards: notesSchema.default(''),
-  lzNotes: notesSchema.default(''),
-  radioChannel: shortTextSchema.default(''),
+  weightKg: createIntegerSchema(1, 300, 'Enter a weight from 1 to 300 kg (2 to 661 lb)').nullable(),
+  hazards: notesSchema,
+  lzNotes: notesSchema,
+  radioChannel: shortTextSchema,
 });
 export type Scene = z.infer<typeof sceneSchema>;
 
 export const contactSchema = z.object({
-  name: shortTextSchema.default(''),
+  name: shortTextSchema,
   phone: createPhoneSchema('Enter a callback number with 7 to 15 digits'),
 });
 export type Contact = z.infer<typeof contactSchema>;
 
 export const transferSchema = z.object({
-  acceptingPhysician: shortTextSchema.default(''),
-  transferNotes: notesSchema.default(''),
+  acceptingPhysician: shortTextSchema,
+  transferNotes: notesSchema,
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
@@ -76,12 +76,28 @@ export const unlistedHospitalSchema = coordinatesSchema.extend({
 export type UnlistedHospital = z.infer<typeof unlistedHospitalSchema>;
 
 const baseRequestSchema = z.object({
-  clientId: createRequiredTextSchema(MAX_NAME_LENGTH, 'clientId is required'),
+  clientId: clientIdSchema,
   transportOrgId: idSchema,
   mode: z.enum(TRANSPORT_MODES, 'Choose a transport mode'),
-  stakeholder: stakeholderSchema.prefault({}),
-  scene: sceneSchema,
-  contact: contactSchema,
+  stakeholder: stakeholderSchema
+    .partial()
+    .prefault({})
+    .transform((stakeholder) => ({
+      agency: '',
+      unitId: '',
+      receivingFacility: '',
+      ...stakeholder,
+    })),
+  scene: sceneSchema
+    .partial({ weightKg: true, hazards: true, lzNotes: true, radioChannel: true })
+    .transform((scene) => ({
+      weightKg: null,
+      hazards: '',
+      lzNotes: '',
+      radioChannel: '',
+      ...scene,
+    })),
+  contact: contactSchema.partial({ name: true }).transform((contact) => ({ name: '', ...contact })),
   priorTurndown: categorizedReasonSchema.optional(),
   previousIncidentId: idSchema.optional(),
 });
@@ -100,7 +116,10 @@ const transferRequestSchema = baseRequestSchema
     sendingHospital: unlistedHospitalSchema.optional(),
     receivingHospitalId: idSchema.optional(),
     receivingHospital: unlistedHospitalSchema.optional(),
-    transfer: transferSchema.prefault({}),
+    transfer: transferSchema
+      .partial()
+      .prefault({})
+      .transform((transfer) => ({ acceptingPhysician: '', transferNotes: '', ...transfer })),
   })
   .refine((request) => Boolean(request.sendingHospitalId) !== Boolean(request.sendingHospital), {
     path: ['sendingHospitalId'],
