@@ -7,7 +7,7 @@ import type { ServerSettings } from './config/settings';
 import { openDatabase } from './db/openDatabase';
 import type { Mailer } from './gateways/mailer';
 import type { PushGateway, PushGatewayDependencies } from './gateways/pushGateway';
-import { startSessionCleanupJob } from './jobs/sessionCleanupJob';
+import { startJobs } from './jobs/startJobs';
 import { startRealtime } from './realtime/startRealtime';
 import type { ServiceContext } from './services/context';
 
@@ -29,18 +29,19 @@ export async function startApiServer({
 }: ApiServerOptions): Promise<ApiServer> {
   const logger = createLogger(settings.LOG_LEVEL);
   const database = await openDatabase(settings.DATABASE_URL);
-  const pushGateway = createPushGateway({ database, settings, logger });
+  const pushGateway = createPushGateway({ database, settings });
   const context: ServiceContext = { settings, logger, database, mailer, pushGateway };
 
   const httpServer = createServer(createApp(context));
   const realtime = await startRealtime(httpServer, context);
   await once(httpServer.listen(settings.PORT), 'listening');
   const { port } = httpServer.address() as AddressInfo;
-  const stopSessionCleanupJob = startSessionCleanupJob(context);
   logger.info('Server is listening', { port });
 
+  const stopJobs = startJobs(context);
+
   async function stop() {
-    await stopSessionCleanupJob();
+    await stopJobs();
     await realtime.close();
     await database.destroy();
   }

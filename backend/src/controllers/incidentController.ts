@@ -1,13 +1,21 @@
 import {
+  acknowledgementSchema,
+  assignmentSchema,
+  categorizedReasonSchema,
   incidentListQuerySchema,
   incidentRequestSchema,
+  incidentUpdateSchema,
   statusChangeSchema,
 } from '@liftline/domain';
 import type { Request, Response } from 'express';
 import { getUserContext } from '../middleware/requestContext';
+import { abortIncident } from '../services/incidents/abortIncident';
+import { acknowledgeIncident } from '../services/incidents/acknowledgeIncident';
 import { changeIncidentStatus } from '../services/incidents/changeIncidentStatus';
 import { createIncident } from '../services/incidents/createIncident';
 import { listIncidents, readIncident } from '../services/incidents/readIncidents';
+import { reassignIncident } from '../services/incidents/reassignIncident';
+import { updateIncidentDetails } from '../services/incidents/updateIncidentDetails';
 import { parseRecordId } from './parseRecordId';
 
 export async function getIncidents(request: Request, response: Response) {
@@ -29,4 +37,30 @@ export async function postIncidentStatus(request: Request, response: Response) {
   const incidentId = parseRecordId(request);
   const change = statusChangeSchema.parse(request.body);
   response.json(await changeIncidentStatus(getUserContext(request), incidentId, change));
+}
+
+export async function patchIncident(request: Request, response: Response) {
+  const update = incidentUpdateSchema.parse(request.body);
+  response.json(
+    await updateIncidentDetails(getUserContext(request), parseRecordId(request), update),
+  );
+}
+
+export async function putAssignment(request: Request, response: Response) {
+  const assignment = assignmentSchema.parse(request.body);
+  response.json(
+    await reassignIncident(getUserContext(request), parseRecordId(request), assignment),
+  );
+}
+
+export async function postAbort(request: Request, response: Response) {
+  const reason = categorizedReasonSchema.parse(request.body);
+  response.json(await abortIncident(getUserContext(request), parseRecordId(request), reason));
+}
+
+export async function postAcknowledgement(request: Request, response: Response) {
+  const { version } = acknowledgementSchema.parse(request.body);
+  response.json(
+    await acknowledgeIncident(getUserContext(request), parseRecordId(request), version),
+  );
 }

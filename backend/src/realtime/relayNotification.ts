@@ -1,8 +1,10 @@
 import { selectIncident } from '../repositories/incidents/incidentDetails';
+import { selectMessagesByIds } from '../repositories/messages';
 import type { Notification } from '../repositories/notifications';
+import { getOnlyRow } from '../repositories/rows';
 import type { ServiceContext } from '../services/context';
-import { getOrganizationRoom, getUserRoom } from './rooms';
 import { announceSessionChange, getRoomSockets, recheckSessions } from './socketSessions';
+import { getIncidentRoom, getOrganizationRoom, getUserRoom } from './rooms';
 import type { SocketServer } from './socketTypes';
 
 /** Emits the socket event for a database notification to this process's sockets. */
@@ -12,6 +14,19 @@ export async function relayNotification(
   notification: Notification,
 ): Promise<void> {
   switch (notification.kind) {
+    case 'message': {
+      const message = getOnlyRow(await selectMessagesByIds(database, [notification.messageId]));
+      io.to(notification.orgIds.map(getOrganizationRoom)).emit('message:new', message);
+      break;
+    }
+    case 'position': {
+      const { position } = notification;
+      io.to(getIncidentRoom(position.incidentId)).emit('aircraft:position', position);
+      break;
+    }
+    case 'fleet':
+      io.to(getOrganizationRoom(notification.orgId)).emit('fleet:changed');
+      break;
     case 'incident': {
       const incident = await selectIncident(database, notification.incidentId);
       const rooms = [incident.requestingOrgId, incident.transportOrgId].map(getOrganizationRoom);

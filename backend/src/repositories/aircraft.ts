@@ -7,7 +7,7 @@ type AircraftRow = Omit<Aircraft, 'incidentId' | 'available' | 'hasTrackerKey'>;
 type NewAircraft = Pick<AircraftRow, 'orgId' | 'tailNumber' | 'mode' | 'base'> &
   Partial<AircraftRow>;
 
-const OPEN_INCIDENT_ID =
+export const OPEN_INCIDENT_ID =
   '(select id from incidents where aircraft_id = aircraft.id and closed_at is null)';
 
 export const AIRCRAFT_IS_AVAILABLE = `(removed_at is null and in_service and ${OPEN_INCIDENT_ID} is null)`;
@@ -54,6 +54,23 @@ export async function insertAircraft(database: Knex, aircraft: NewAircraft): Pro
     await database<AircraftRow>('aircraft').insert(aircraft).returning('id'),
   );
   return getOnlyRow(await buildFleetQuery(database, aircraft.orgId).where({ id }));
+}
+
+export async function findAircraft(
+  database: Knex,
+  orgId: string,
+  aircraftId: string,
+): Promise<Aircraft | undefined> {
+  const [aircraft] = await buildFleetQuery(database, orgId).where({ id: aircraftId });
+  return aircraft;
+}
+
+export async function updateAircraft(
+  database: Knex,
+  aircraftId: string,
+  columns: Partial<AircraftRow & { trackerKeyHash: string; removedAt: Date }>,
+): Promise<void> {
+  await database('aircraft').where({ id: aircraftId }).update(columns);
 }
 
 /** The row lock serializes an assignment with an edit or removal of the same aircraft. */

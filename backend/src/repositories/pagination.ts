@@ -17,6 +17,7 @@ const UUID_LENGTH = 36;
 
 const SORT_VALUE_SCHEMAS = {
   text: notesSchema,
+  integer: z.string().regex(/^\d{1,9}$/),
   // PostgreSQL has no year 0.
   timestamp: z.iso.datetime().refine((timestamp) => !timestamp.startsWith('0000')),
 };

@@ -2,8 +2,12 @@ import { Router } from 'express';
 import {
   getIncident,
   getIncidents,
+  patchIncident,
+  postAbort,
+  postAcknowledgement,
   postIncident,
   postIncidentStatus,
+  putAssignment,
 } from '../controllers/incidentController';
 import { authenticateRequest } from '../middleware/authenticateRequest';
 
@@ -12,4 +16,8 @@ export const incidentRouter = Router()
   .get('/incidents', authenticateRequest, getIncidents)
   .post('/incidents', authenticateRequest, postIncident)
   .get('/incidents/:id', authenticateRequest, getIncident)
-  .post('/incidents/:id/status', authenticateRequest, postIncidentStatus);
+  .post('/incidents/:id/status', authenticateRequest, postIncidentStatus)
+  .patch('/incidents/:id', authenticateRequest, patchIncident)
+  .put('/incidents/:id/assignment', authenticateRequest, putAssignment)
+  .post('/incidents/:id/abort', authenticateRequest, postAbort)
+  .post('/incidents/:id/acknowledgement', authenticateRequest, postAcknowledgement);

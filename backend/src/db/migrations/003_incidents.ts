@@ -81,4 +81,5 @@ export const CREATE_INCIDENTS = `
     primary key (incident_id, org_id)
   );
   create index on pending_acknowledgements (org_id);
+  create index on pending_acknowledgements (created_at);
 `;

@@ -2,6 +2,7 @@ import { CREATE_ACCOUNTS } from './001_accounts';
 import { CREATE_FLEET_AND_PLACES } from './002_fleet_and_places';
 import { CREATE_INCIDENTS } from './003_incidents';
 import { CREATE_ADDRESSES } from './004_addresses';
+import { CREATE_MESSAGES } from './005_messages';
 
 export interface Migration {
   name: string;
@@ -14,4 +15,5 @@ export const MIGRATIONS: Migration[] = [
   { name: '002_fleet_and_places', sql: CREATE_FLEET_AND_PLACES },
   { name: '003_incidents', sql: CREATE_INCIDENTS },
   { name: '004_addresses', sql: CREATE_ADDRESSES },
+  { name: '005_messages', sql: CREATE_MESSAGES },
 ];

@@ -1,6 +1,7 @@
 import type { Incident, IncidentEvent } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { getOnlyRow } from '../rows';
+import type { Actor } from '../sessions';
 
 type DerivedField =
   | 'requestingOrg'
@@ -47,12 +48,32 @@ export async function updateIncident(
   );
 }
 
+export async function incrementIncidentVersion(
+  transaction: Knex.Transaction,
+  incidentId: string,
+): Promise<void> {
+  await transaction('incidents').where({ id: incidentId }).increment('version');
+}
+
 /** The row lock serializes concurrent changes of one incident. */
 export function lockIncident(
   transaction: Knex.Transaction,
   incidentId: string,
 ): Promise<IncidentRow | undefined> {
   return transaction<IncidentRow>('incidents').where({ id: incidentId }).forUpdate().first();
+}
+
+export async function selectIncidentRow(database: Knex, incidentId: string): Promise<IncidentRow> {
+  return getOnlyRow(await database<IncidentRow>('incidents').where({ id: incidentId }));
+}
+
+export function findIncidentParties(
+  database: Knex,
+  incidentId: string,
+): Promise<Pick<IncidentRow, 'requestingOrgId' | 'transportOrgId'> | undefined> {
+  return database<IncidentRow>('incidents')
+    .where({ id: incidentId })
+    .first('requestingOrgId', 'transportOrgId');
 }
 
 export async function findIncidentIdByClientId(
@@ -81,7 +102,25 @@ export async function incrementIncidentCounter(
 
 export async function insertIncidentEvent(
   transaction: Knex.Transaction,
-  event: Omit<IncidentEvent, 'id' | 'lat' | 'lng'>,
+  actor: Actor,
+  incident: IncidentRow,
+  entry: Pick<IncidentEvent, 'kind' | 'eventData'>,
 ): Promise<void> {
-  await transaction('incidentEvents').insert(event);
+  function selectAircraftCoordinate(key: 'lat' | 'lng') {
+    return transaction('aircraft')
+      .where({ id: incident.aircraftId, positionIncidentId: incident.id })
+      .select(transaction.raw('(position ->> ?)::double precision', [key]));
+  }
+
+  await transaction('incidentEvents').insert({
+    ...entry,
+    incidentId: incident.id,
+    status: incident.status,
+    byUserId: actor.userId,
+    byUserName: actor.userName,
+    byOrgId: actor.orgId,
+    at: incident.updatedAt,
+    lat: selectAircraftCoordinate('lat'),
+    lng: selectAircraftCoordinate('lng'),
+  });
 }

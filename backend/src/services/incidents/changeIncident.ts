@@ -2,13 +2,17 @@ import { isActionAllowedInState, type Incident, type IncidentAction } from '@lif
 import type { Knex } from 'knex';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import { ApiError } from '../../errors';
+import { deletePendingAcknowledgement } from '../../repositories/incidents/acknowledgements';
 import { selectIncident } from '../../repositories/incidents/incidentDetails';
 import {
+  insertIncidentEvent,
   lockIncident,
   updateIncident,
   type IncidentColumns,
   type IncidentRow,
 } from '../../repositories/incidents/incidentRows';
+import type { Actor } from '../../repositories/sessions';
+import { sendChangeAlert } from '../alerts/incidentAlerts';
 import { requirePermission } from '../auth/requirePermission';
 import type { UserContext } from '../context';
 import { requireReadableIncident } from './readIncidents';
@@ -16,6 +20,7 @@ import { recordIncidentEvent, type TimelineEntry } from './recordIncidentEvent';
 
 export interface LockedIncident {
   transaction: Knex.Transaction;
+  actor: Actor;
   incident: IncidentRow;
   changedAt: Date;
 }
@@ -24,40 +29,86 @@ export interface IncidentChange extends TimelineEntry {
   columns: IncidentColumns;
 }
 
-/**
- * Runs one change of an incident: locks it, checks `action` against the actor and the state,
- * applies the result of `planChange`, increments `version` and records the event.
- */
+/** Returns the change to apply, or undefined if the request changes nothing. */
+type ChangePlanner = (
+  locked: LockedIncident,
+) => IncidentChange | Promise<IncidentChange | undefined>;
+
+export async function lockReadableIncident(
+  transaction: Knex.Transaction,
+  actor: Actor,
+  incidentId: string,
+): Promise<LockedIncident> {
+  const incident = requireReadableIncident(
+    actor.orgId,
+    incidentId,
+    await lockIncident(transaction, incidentId),
+  );
+  return { transaction, actor, incident, changedAt: new Date() };
+}
+
+/** Writes the change, increments `version` and records the event. */
+export async function writeIncidentChange(
+  { transaction, actor, incident, changedAt }: LockedIncident,
+  { columns, ...entry }: IncidentChange,
+): Promise<IncidentRow> {
+  const updatedAt = changedAt.toISOString();
+
+  // Changing an incident acknowledges the event that the actor's organization had not seen.
+  const cause = await deletePendingAcknowledgement(
+    transaction,
+    incident.id,
+    actor.orgId,
+    incident.version,
+  );
+  if (cause) {
+    await insertIncidentEvent(
+      transaction,
+      actor,
+      { ...incident, updatedAt },
+      { kind: 'acknowledged', eventData: { cause } },
+    );
+  }
+
+  const changedIncident = await updateIncident(transaction, incident.id, {
+    ...columns,
+    version: incident.version + 1,
+    updatedAt,
+  });
+  await recordIncidentEvent(transaction, actor, changedIncident, entry);
+  return changedIncident;
+}
+
+/** Locks the incident, checks `action` against the actor and the state, and applies the plan. */
 export async function changeIncident(
-  { database, actor }: UserContext,
+  context: UserContext,
   incidentId: string,
   action: IncidentAction,
-  planChange: (locked: LockedIncident) => IncidentChange | Promise<IncidentChange>,
+  planChange: ChangePlanner,
 ): Promise<Incident> {
-  async function applyChange(transaction: Knex.Transaction) {
-    const incident = requireReadableIncident(
-      actor.orgId,
-      incidentId,
-      await lockIncident(transaction, incidentId),
-    );
-    requirePermission(actor, action);
-    if (!isActionAllowedInState(incident, action)) {
-      const state = incident.abort ? `${incident.status}, aborted` : incident.status;
-      throw new ApiError('STATUS_CONFLICT', `${action} is not allowed in status ${state}`);
-    }
+  const { database, actor } = context;
 
-    const changedAt = new Date();
-    const { columns, ...entry } = await planChange({ transaction, incident, changedAt });
-    const changedIncident = await updateIncident(transaction, incidentId, {
-      ...columns,
-      version: incident.version + 1,
-      updatedAt: changedAt.toISOString(),
-    });
-    await recordIncidentEvent(transaction, actor, changedIncident, entry);
+  async function applyChange(transaction: Knex.Transaction) {
+    const locked = await lockReadableIncident(transaction, actor, incidentId);
+    requirePermission(actor, action);
+    const { status, abort } = locked.incident;
+    if (!isActionAllowedInState(locked.incident, action)) {
+      throw new ApiError(
+        'STATUS_CONFLICT',
+        `${action} is not allowed ${abort ? 'after an abort' : `in status ${status}`}`,
+      );
+    }
+    const change = await planChange(locked);
+    return (
+      change && { eventKind: change.kind, incident: await writeIncidentChange(locked, change) }
+    );
   }
 
   try {
-    await database.transaction(applyChange);
+    const result = await database.transaction(applyChange);
+    if (result) {
+      void sendChangeAlert(context, result.incident, result.eventKind);
+    }
   } catch (error) {
     if (isUniqueViolation(error, 'incidents_open_aircraft_unique')) {
       throw new ApiError('AIRCRAFT_UNAVAILABLE', 'aircraftId is assigned to another open incident');

@@ -27,21 +27,28 @@ async function planStatusDetails(
   }
 }
 
+export async function planStatusChange(
+  locked: LockedIncident,
+  change: StatusChange,
+): Promise<IncidentChange> {
+  const { status } = change;
+  if (!isTransitionAllowed(locked.incident, status)) {
+    throw new ApiError(
+      'STATUS_CONFLICT',
+      `status cannot change from ${locked.incident.status} to ${status}`,
+    );
+  }
+  const { columns, eventData } = await planStatusDetails(locked, change);
+  const closedAt = isFinalStatus(status) ? locked.changedAt.toISOString() : null;
+  return { kind: 'status', eventData, columns: { ...columns, status, closedAt } };
+}
+
 export function changeIncidentStatus(
   context: UserContext,
   incidentId: string,
   change: StatusChange,
 ): Promise<Incident> {
-  const { status } = change;
-  return changeIncident(context, incidentId, getStatusAction(status), async (locked) => {
-    if (!isTransitionAllowed(locked.incident, status)) {
-      throw new ApiError(
-        'STATUS_CONFLICT',
-        `status cannot change from ${locked.incident.status} to ${status}`,
-      );
-    }
-    const { columns, eventData } = await planStatusDetails(locked, change);
-    const closedAt = isFinalStatus(status) ? locked.changedAt.toISOString() : null;
-    return { kind: 'status', eventData, columns: { ...columns, status, closedAt } };
-  });
+  return changeIncident(context, incidentId, getStatusAction(change.status), (locked) =>
+    planStatusChange(locked, change),
+  );
 }

@@ -1,4 +1,10 @@
-import { getCreateAction, type Incident, type IncidentRequest } from '@liftline/domain';
+import {
+  getCreateAction,
+  type CategorizedReason,
+  type Incident,
+  type IncidentRequest,
+  type Turndown,
+} from '@liftline/domain';
 import type { Knex } from 'knex';
 import { acquireAdvisoryLock } from '../../db/locks';
 import { createValidationError } from '../../errors';
@@ -6,19 +12,44 @@ import { selectIncident } from '../../repositories/incidents/incidentDetails';
 import {
   findIncidentIdByClientId,
   insertIncident,
+  type IncidentRow,
 } from '../../repositories/incidents/incidentRows';
 import { hasOrganizationLink } from '../../repositories/organizationLinks';
+import { sendChangeAlert, sendNewRequestAlert } from '../alerts/incidentAlerts';
 import { requirePermission } from '../auth/requirePermission';
 import type { UserContext } from '../context';
 import { resolveRequestLocation } from './incidentLocations';
 import { allocateIncidentNumber } from './incidentNumbers';
 import { recordIncidentEvent } from './recordIncidentEvent';
+import { supersedeIncident } from './supersedeIncident';
+
+interface StoredRequest {
+  incidentId: string;
+  /** Absent when an earlier call with the same clientId created the incident. */
+  createdIncident?: IncidentRow;
+  /** The aborted incident that the request replaces. */
+  cancelledIncident?: IncidentRow;
+}
+
+/** A repeated request may restate a turndown that is already carried forward. */
+function appendTurndown(
+  turndowns: Turndown[],
+  priorTurndown: CategorizedReason | undefined,
+): Turndown[] {
+  const isListed = turndowns.some(
+    ({ category, reason }) =>
+      category === priorTurndown?.category && reason === priorTurndown.reason,
+  );
+  return priorTurndown && !isListed
+    ? [...turndowns, { ...priorTurndown, organizationName: null }]
+    : turndowns;
+}
 
 async function storeRequest(
   { actor, settings }: UserContext,
   transaction: Knex.Transaction,
   request: IncidentRequest,
-): Promise<string> {
+): Promise<StoredRequest> {
   const { clientId, transportOrgId, type, mode, stakeholder, scene, contact, priorTurndown } =
     request;
   const link = { requestingOrgId: actor.orgId, transportOrgId };
@@ -28,6 +59,9 @@ async function storeRequest(
     });
   }
   const location = await resolveRequestLocation(transaction, actor.orgId, request);
+  const previous = request.previousIncidentId
+    ? await supersedeIncident(transaction, actor, request.previousIncidentId)
+    : undefined;
 
   const now = new Date();
   const incident = await insertIncident(transaction, {
@@ -43,12 +77,17 @@ async function storeRequest(
     contact,
     transfer: request.type === 'interfacility' ? request.transfer : null,
     priorTurndown,
-    turndowns: priorTurndown ? [{ ...priorTurndown, organizationName: null }] : [],
+    turndowns: appendTurndown(previous?.turndowns ?? [], priorTurndown),
+    previousIncidentId: request.previousIncidentId,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   });
   await recordIncidentEvent(transaction, actor, incident, { kind: 'status', eventData: {} });
-  return incident.id;
+  return {
+    incidentId: incident.id,
+    createdIncident: incident,
+    cancelledIncident: previous?.cancelledIncident,
+  };
 }
 
 /** A repeated `clientId` returns the first incident, with `isNew` false. */
@@ -59,15 +98,22 @@ export async function createIncident(
   const { database, actor } = context;
   requirePermission(actor, getCreateAction(request.type));
 
-  const { incidentId, isNew } = await database.transaction(async (transaction) => {
+  const stored = await database.transaction(async (transaction): Promise<StoredRequest> => {
     // Without the lock, concurrent retries of one clientId would each use up an incident number.
     await acquireAdvisoryLock(transaction, `incident:${actor.userId}:${request.clientId}`);
     const existingId = await findIncidentIdByClientId(transaction, actor.userId, request.clientId);
-    if (existingId) {
-      return { incidentId: existingId, isNew: false };
-    }
-    return { incidentId: await storeRequest(context, transaction, request), isNew: true };
+    return existingId ? { incidentId: existingId } : storeRequest(context, transaction, request);
   });
 
-  return { incident: await selectIncident(database, incidentId), isNew };
+  const { incidentId, createdIncident, cancelledIncident } = stored;
+  if (createdIncident) {
+    void sendNewRequestAlert(context, createdIncident);
+  }
+  if (cancelledIncident) {
+    void sendChangeAlert(context, cancelledIncident, 'status');
+  }
+  return {
+    incident: await selectIncident(database, incidentId),
+    isNew: createdIncident !== undefined,
+  };
 }

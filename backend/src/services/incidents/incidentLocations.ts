@@ -2,25 +2,38 @@ import {
   isSameHospital,
   SAME_HOSPITAL_MESSAGE,
   type IncidentRequest,
+  type IncidentType,
+  type IncidentUpdate,
   type NamedLocation,
 } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { createValidationError } from '../../errors';
-import type { IncidentColumns } from '../../repositories/incidents/incidentRows';
+import type { IncidentColumns, IncidentRow } from '../../repositories/incidents/incidentRows';
 import { findVisiblePlace } from '../../repositories/places';
 
 type PlaceIdField = 'placeId' | 'sendingHospitalId' | 'receivingHospitalId';
 
-/** Returns a copy of the saved place that `body[field]` names, or undefined if it names none. */
+const INAPPLICABLE_FIELDS: Record<IncidentType, (keyof IncidentUpdate)[]> = {
+  scene: [
+    'sendingHospitalId',
+    'sendingHospital',
+    'receivingHospitalId',
+    'receivingHospital',
+    'transfer',
+  ],
+  interfacility: ['lat', 'address', 'placeId'],
+};
+
+/** Returns a copy of the saved place that `body[field]` names, or null if it names none. */
 async function copySavedPlace(
   database: Knex,
   orgId: string,
   body: Partial<Record<PlaceIdField, string | null>>,
   field: PlaceIdField,
-): Promise<NamedLocation | undefined> {
+): Promise<NamedLocation | null> {
   const placeId = body[field];
   if (!placeId) {
-    return undefined;
+    return null;
   }
   const place = await findVisiblePlace(database, orgId, placeId);
   if (!place) {
@@ -34,8 +47,8 @@ async function copySavedPlace(
 }
 
 function buildTransferColumns(
-  sendingHospital: NamedLocation | undefined,
-  receivingHospital: NamedLocation | undefined,
+  sendingHospital: NamedLocation | null,
+  receivingHospital: NamedLocation | null,
 ): IncidentColumns {
   if (
     !sendingHospital ||
@@ -63,4 +76,43 @@ export async function resolveRequestLocation(
     request.receivingHospital ??
       (await copySavedPlace(database, orgId, request, 'receivingHospitalId')),
   );
+}
+
+export async function resolveUpdatedLocation(
+  database: Knex,
+  orgId: string,
+  incident: IncidentRow,
+  update: IncidentUpdate,
+): Promise<IncidentColumns> {
+  const inapplicableField = INAPPLICABLE_FIELDS[incident.type].find((field) => field in update);
+  if (inapplicableField) {
+    throw createValidationError({
+      [inapplicableField]: `${inapplicableField} does not apply to an incident of type ${incident.type}`,
+    });
+  }
+
+  if (incident.type === 'interfacility') {
+    const savedSendingHospital = await copySavedPlace(database, orgId, update, 'sendingHospitalId');
+    const savedReceivingHospital = await copySavedPlace(
+      database,
+      orgId,
+      update,
+      'receivingHospitalId',
+    );
+    return buildTransferColumns(
+      update.sendingHospital ?? savedSendingHospital ?? incident.sendingHospital,
+      update.receivingHospital ?? savedReceivingHospital ?? incident.receivingHospital,
+    );
+  }
+
+  // The old address and place describe the old pin, so a moved pin does not keep them.
+  const { lat = incident.lat, lng = incident.lng } = update;
+  const hasPinMoved = lat !== incident.lat || lng !== incident.lng;
+  const keepsPlace = !hasPinMoved && update.placeId === undefined;
+  return {
+    lat,
+    lng,
+    address: update.address ?? (hasPinMoved ? '' : incident.address),
+    place: keepsPlace ? incident.place : await copySavedPlace(database, orgId, update, 'placeId'),
+  };
 }

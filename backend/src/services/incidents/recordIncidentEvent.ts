@@ -1,5 +1,10 @@
-import type { IncidentEvent, IncidentEventName } from '@liftline/domain';
+import {
+  getAcknowledgementCause,
+  type IncidentEvent,
+  type IncidentEventName,
+} from '@liftline/domain';
 import type { Knex } from 'knex';
+import { upsertPendingAcknowledgement } from '../../repositories/incidents/acknowledgements';
 import { insertIncidentEvent, type IncidentRow } from '../../repositories/incidents/incidentRows';
 import { publishNotification } from '../../repositories/notifications';
 import type { Actor } from '../../repositories/sessions';
@@ -13,25 +18,34 @@ function getSocketEventName(incident: IncidentRow, entry: TimelineEntry): Incide
   return incident.status === 'requested' ? 'incident:created' : 'status:changed';
 }
 
-/** Appends `entry` to the timeline of the just-written `incident`, and notifies both parties. */
+/**
+ * Appends `entry` to the timeline of the just-written `incident`, asks the other organization to
+ * acknowledge it if it must, and notifies both.
+ */
 export async function recordIncidentEvent(
   transaction: Knex.Transaction,
   actor: Actor,
   incident: IncidentRow,
   entry: TimelineEntry,
 ): Promise<void> {
-  await insertIncidentEvent(transaction, {
-    ...entry,
-    incidentId: incident.id,
-    status: incident.status,
-    byUserId: actor.userId,
-    byUserName: actor.userName,
-    byOrgId: actor.orgId,
-    at: incident.updatedAt,
-  });
+  const { id: incidentId, requestingOrgId, transportOrgId, status, version, updatedAt } = incident;
+  await insertIncidentEvent(transaction, actor, incident, entry);
+
+  const cause = getAcknowledgementCause({ ...entry, status });
+  if (cause) {
+    const orgId = actor.orgId === requestingOrgId ? transportOrgId : requestingOrgId;
+    await upsertPendingAcknowledgement(transaction, {
+      incidentId,
+      orgId,
+      cause,
+      version,
+      createdAt: updatedAt,
+    });
+  }
+
   await publishNotification(transaction, {
     kind: 'incident',
     eventName: getSocketEventName(incident, entry),
-    incidentId: incident.id,
+    incidentId,
   });
 }

@@ -1,0 +1,33 @@
+import type { AircraftPosition } from '@liftline/domain';
+import type { Knex } from 'knex';
+import { OPEN_INCIDENT_ID } from './aircraft';
+
+/**
+ * Stores `position` unless a later one is stored. Returns the id of the aircraft's open incident
+ * if the position was stored and there is one.
+ */
+export async function updateAircraftPosition(
+  database: Knex,
+  aircraftId: string,
+  position: AircraftPosition,
+): Promise<string | undefined> {
+  const [row] = await database('aircraft')
+    .where({ id: aircraftId })
+    .whereRaw(`(position is null or (position ->> 'reportedAt')::timestamptz <= ?)`, [
+      position.reportedAt,
+    ])
+    .update({ position, positionIncidentId: database.raw(OPEN_INCIDENT_ID) })
+    .returning<{ positionIncidentId: string | null }[]>('positionIncidentId');
+  return row?.positionIncidentId ?? undefined;
+}
+
+export async function hasTrackerKey(
+  database: Knex,
+  aircraftId: string,
+  trackerKeyHash: string,
+): Promise<boolean> {
+  const matchingIds = await database('aircraft')
+    .where({ id: aircraftId, trackerKeyHash, removedAt: null })
+    .pluck('id');
+  return matchingIds.length > 0;
+}
