@@ -3,7 +3,7 @@ import { authenticateToken } from '../services/auth/authenticateToken';
 import { limitUserCalls } from './limitUserCalls';
 import { getServiceContext } from './requestContext';
 
-function readBearerToken(request: Request): string {
+export function readBearerToken(request: Request): string {
   return /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
 }
 
