@@ -125,6 +125,7 @@ describe('parseCoordinateCells', () => {
     ['39,7392', '−104,9903', 39.7392, -104.9903],
     ["39° 44.35' N", "104° 59.42' W", 39.73917, -104.99033],
     ['39', '-105', 39, -105],
+    ['(14.2756)', '170.702-', -14.2756, -170.702],
     ['13.4443', '144.7937', 13.4443, 144.7937],
   ])('reads %s and %s', (latCell, lngCell, lat, lng) => {
     expect(parseCoordinateCells(latCell, lngCell)).toEqual(createExpectedResult(lat, lng));

@@ -76,10 +76,17 @@ const MISSING_VALUE_PATTERN =
 
 /** Returns the cell's text, or '' for a missing column or a placeholder such as `N/A`. */
 export function getMultilineCell(cells: string[], columnIndex: number | undefined): string {
-  const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '').trim();
-  return MISSING_VALUE_PATTERN.test(cell) ? '' : cell.replace(/\r\n?/g, '\n').normalize();
+  const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+  // Fixed-width exports pad text with NUL, which PostgreSQL cannot store.
+  const text = cell.replaceAll('\0', '').trim();
+  return MISSING_VALUE_PATTERN.test(text) ? '' : text.replace(/\r\n?/g, '\n').normalize();
 }
 
 export function getCell(cells: string[], columnIndex: number | undefined): string {
   return getMultilineCell(cells, columnIndex).replace(/\s+/g, ' ');
+}
+
+/** Removes a spreadsheet's number format from a house number or ZIP code: `12,900` or `12900.0`. */
+export function getDigitsCell(cells: string[], columnIndex: number | undefined): string {
+  return getCell(cells, columnIndex).replace(/^(\d+)(?:[,. ](\d{3}))?(?:[.,]00?)?$/, '$1$2');
 }

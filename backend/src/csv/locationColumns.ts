@@ -1,5 +1,5 @@
 import { parseCoordinateCells, parseCoordinates, type CoordinateResult } from '@liftline/domain';
-import { getCell, type ColumnIndexes } from './columns';
+import { getCell, getDigitsCell, type ColumnIndexes } from './columns';
 
 const COORDINATE_PAIR_PATTERN = /^(gps|(gps )?(coordinates|coords)|usng|mgrs)$/;
 
@@ -46,8 +46,8 @@ export function readCoordinates(
 export function readLocality(cells: string[], columns: ColumnIndexes<'city' | 'state' | 'zip'>) {
   return {
     town: getCell(cells, columns.city),
-    state: getCell(cells, columns.state).replace(/^US-/i, ''),
+    state: getCell(cells, columns.state).replace(/^US-|\./gi, ''),
     // Spreadsheets drop the leading zeros of a ZIP code.
-    zip: /^\d{3,5}/.exec(getCell(cells, columns.zip))?.[0].padStart(5, '0') ?? '',
+    zip: /^\d{3,5}/.exec(getDigitsCell(cells, columns.zip))?.[0].padStart(5, '0') ?? '',
   };
 }

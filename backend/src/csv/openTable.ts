@@ -32,6 +32,8 @@ interface HeaderCandidate {
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_SIZE = 16_384;
 const MAX_TITLE_ROWS = 25;
+// Workbooks and archives have a NUL byte in their signature. The others are PDF, XML, HTML and JSON.
+const OTHER_FORMAT_PATTERN = /^[^]{0,10}\0|^[\s[]*(%PDF|<\?xml|<!doctype|<html|\{)/i;
 
 async function readSample(source: ByteSource, encoding: string): Promise<string> {
   let bytes = Buffer.alloc(0);
@@ -116,8 +118,7 @@ export async function openTable(
 ): Promise<CsvTable> {
   const encoding = await detectEncoding(source);
   const sample = await readSample(source, encoding);
-  // Workbooks and archives have runs of NUL bytes.
-  if (/\0.?\0|^\s*(%PDF|<\?xml|<!doctype|\[?\s*\{)/i.test(sample)) {
+  if (OTHER_FORMAT_PATTERN.test(sample)) {
     throw createFileError('This isn’t a CSV file. Save or export it as CSV and try again.');
   }
   const headerRow = await findHeaderRow(sample, Object.values(columnPatterns).flat());

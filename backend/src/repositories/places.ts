@@ -145,9 +145,13 @@ export function selectKnownNameTerms(
   orgId: string,
   terms: string[],
 ): Promise<string[]> {
-  return database<{ term: string }>('placeNameTerms')
-    .whereRaw(`term = any(:terms) and org_id = any(${VISIBLE_ORG_IDS})`, { terms, orgId })
-    .pluck('term');
+  return (
+    database<{ term: string }>('placeNameTerms')
+      // The subquery hides the term count from the planner, which would scan the whole table.
+      .whereRaw('term = any(array(select unnest(?::text[])))', [terms])
+      .whereRaw(`org_id = any(${VISIBLE_ORG_IDS})`, { orgId })
+      .pluck('term')
+  );
 }
 
 /** Returns the indexes of the `places` that `orgId` has with the same kind, name and position. */

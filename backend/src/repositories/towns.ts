@@ -5,6 +5,11 @@ import { analyzeTable, insertRows } from '../db/bulkInsert';
 import { buildSearchVector } from '../search/searchTerms';
 import { restrictToNearestRows, type NearestRowsFilter } from './nearestRows';
 
+export interface State {
+  code: string;
+  name: string;
+}
+
 export interface Town extends Coordinates {
   town: string;
   state: string;
@@ -16,6 +21,14 @@ export interface ZipCode extends Town {
 
 const TOWN_COLUMN_TYPES = { town: 'text', state: 'text', lat: 'float8', lng: 'float8' };
 const INSERT_BATCH_SIZE = 5000;
+
+export async function insertStates(database: Knex, states: State[]): Promise<void> {
+  await insertRows(database, 'states', { code: 'text', name: 'text' }, states);
+}
+
+export function selectStates(database: Knex): Promise<State[]> {
+  return database<State>('states').orderBy('name');
+}
 
 export async function hasTowns(database: Knex): Promise<boolean> {
   return (await database<Town>('towns').first('town')) !== undefined;

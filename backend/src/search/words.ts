@@ -47,6 +47,7 @@ const SYNONYMS_BY_WORD = new Map(
   ]),
 );
 
+const COUNTY_ROAD_PATTERN = /\b(county (road|rd)|cr)\b/i;
 const MAX_WORD_LENGTH = 20;
 
 /** Splits `text` into lowercase, unaccented runs of letters and runs of digits. */
@@ -62,7 +63,7 @@ export function splitWords(text: string): string[] {
 /** Returns the words of `text` in both their abbreviated and their full spellings. */
 export function listWordSpellings(text: string): string[] {
   return text.split(',').flatMap((segment, segmentIndex) => {
-    const words = splitWords(segment);
+    const words = splitWords(segment.replace(COUNTY_ROAD_PATTERN, 'county road cr'));
     // The state codes CT, MT and NE are not abbreviations of "court", "mount" and "northeast".
     if (segmentIndex > 0 && /^ ?[A-Z]{2}[ \d-]*$/.test(segment)) {
       return words;

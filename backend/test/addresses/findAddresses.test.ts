@@ -10,6 +10,7 @@ beforeAll(async () => {
   ({ client } = await createAdminClient());
   await importAddressLines([
     'lat,lng,address,zip',
+    '39.1,-106.1,5 County Rd 999,80440',
     '39.58,-106.1,12 West Assay Street,80443',
     '39.2248,-106.0021,1200 W Assay St,80440',
     '39.2268,-106.0021,1200 W Assay St,80440',
@@ -38,6 +39,9 @@ describe('GET /places/search', () => {
     [{ q: '12 assay' }, ['12 West Assay Street']],
     [{ q: 'saint assay' }, []],
     [{ q: 'fairplay co' }, ['Fairplay, CO']],
+    [{ q: 'fairplay colorado' }, ['Fairplay, CO']],
+    [{ q: 'tucumcari new mex' }, ['Tucumcari, NM']],
+    [{ q: 'cr 999' }, ['5 County Rd 999']],
     [{ q: 'ft collins' }, ['Fort Collins, CO']],
     [{ q: 'hartsel co' }, ['Hartsel, CO']],
     [{ q: '' }, []],

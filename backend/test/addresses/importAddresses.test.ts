@@ -43,6 +43,21 @@ it.each([
   expect(await listAddresses()).toEqual(['12 North Assay Road, Fairplay, CO 80440']);
 });
 
+it.each(['12,900;80,440', '12 900;80 440', '12900.0;80440.0'])(
+  'removes the number format from %s',
+  async (cells) => {
+    await importAddressLines(['lat;lng;street;number;zip', `39.22;-106;Assay St;${cells}`]);
+
+    expect(await listAddresses()).toEqual(['12900 Assay St, Fairplay, CO 80440']);
+  },
+);
+
+it('removes periods from a state code', async () => {
+  await importAddressLines([`${HEADER},state`, '39.22,-106,12 Assay St,Co.']);
+
+  expect(await listAddresses()).toEqual(['12 Assay St, Fairplay, CO']);
+});
+
 it('takes the nearest town when the row has no town and no ZIP code', async () => {
   await importAddressLines([HEADER, '39.22,-106,12 Assay Ct', '39.575,-106.1,3 Sluice Ln']);
 
@@ -83,7 +98,6 @@ it('adds nothing in a second import', async () => {
 it.each([
   [',-106,12 Assay St', 'The coordinates are missing.'],
   ['39.22,-106,', 'The street is missing.'],
-  ['39.22,-106,12 Ass\0ay St', 'The address has an unreadable character.'],
   [`39.22,-106,${'a'.repeat(201)}`, 'The address is longer than 200 characters.'],
 ])('reports invalid row %# with its line', async (row, reason) => {
   const onInvalidRow = vi.fn();

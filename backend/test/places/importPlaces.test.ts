@@ -34,6 +34,7 @@ it.each([
     iconv.encode(HEADER + '\n'.repeat(50_000) + ROWS, 'windows-1252'),
   ],
   ['UTF-16', iconv.encode(CLEAN_FILE, 'utf-16')],
+  ['NUL padding', CLEAN_FILE.replace('Field', 'Field\0\0\0')],
   ['CRLF', CLEAN_FILE.replaceAll('\n', '\r\n')],
   ['tabs', CLEAN_FILE.replaceAll(',', '\t')],
   ['semicolons and decimal commas', CLEAN_FILE.replaceAll(',', ';').replaceAll('.', ',')],
@@ -94,7 +95,6 @@ it.each([
   ['Quarry,39.5,106.25,', 'no direction'],
   [',39.5,-106.25,', 'name is missing'],
   [`${'Q'.repeat(201)},39.5,-106.25,`, 'at most 200 characters in the name'],
-  ['Qua\0rry,39.5,-106.25,', 'unreadable character'],
   ['Ca\uFFFDon,39.5,-106.25,', 'unreadable character'],
   ['Quarry,39,5,-106,25', 'more columns than the header'],
 ])('skips invalid row %# and names the cause', async (row, expectedCause) => {

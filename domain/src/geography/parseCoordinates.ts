@@ -128,7 +128,12 @@ export function parseCoordinates(text: string): ParsedCoordinates {
 }
 
 function parseAngleCell(cell: string): Angle | undefined {
-  return cell.length > MAX_TEXT_LENGTH ? undefined : parseAngle(normalizeCoordinateText(cell));
+  if (cell.length > MAX_TEXT_LENGTH) {
+    return undefined;
+  }
+  // Spreadsheets can write a negative number as (104.99) or as 104.99-.
+  const signedCell = cell.replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
+  return parseAngle(normalizeCoordinateText(signedCell));
 }
 
 /** Parses the latitude and longitude cells of a table row, each in any of the typed forms. */

@@ -4,8 +4,10 @@ import { differenceBy, uniqBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import {
   hasTowns,
+  insertStates,
   insertTowns,
   insertZipCodes,
+  type State,
   type Town,
   type ZipCode,
 } from '../../repositories/towns';
@@ -13,6 +15,7 @@ import { splitWords } from '../../search/words';
 import { acquireAdvisoryLock } from '../locks';
 
 interface GeoNamesData {
+  states: State[];
   towns: Town[];
   zipCodes: ZipCode[];
 }
@@ -36,8 +39,9 @@ export async function loadBundledAddresses(database: Knex): Promise<void> {
     if (await hasTowns(transaction)) {
       return;
     }
-    const { towns, zipCodes } = await readGeoNamesData();
+    const { states, towns, zipCodes } = await readGeoNamesData();
     const hamlets = differenceBy(uniqBy(zipCodes, getTownKey), towns, getTownKey);
+    await insertStates(transaction, states);
     await insertZipCodes(transaction, zipCodes);
     await insertTowns(transaction, [
       ...towns.map((town) => ({ ...town, isApproximate: false })),

@@ -45,7 +45,7 @@ export const CREATE_FLEET_AND_PLACES = `
     search_terms tsvector not null
   );
   alter table places alter search_terms set statistics 0;
-  create index on places (org_id, kind, lower(name), lat);
+  create index on places (lower(name), lat);
   -- One scan returns the nearest matches: it descends by distance, and skips each subtree whose
   -- signature lacks a search term.
   create index on places

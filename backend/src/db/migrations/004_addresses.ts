@@ -1,4 +1,6 @@
 export const CREATE_ADDRESSES = `
+  create table states (code text primary key, name text not null);
+
   create table towns (
     town text not null,
     state text not null,

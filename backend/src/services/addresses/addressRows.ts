@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit';
 import {
   findColumnIndexes,
   getCell,
+  getDigitsCell,
   resolveColumns,
   type ChosenHeaders,
   type ColumnIndexes,
@@ -85,7 +86,7 @@ export function createAddressRowParser(
   const suffixIndexes = findPartIndexes(headers, STREET_SUFFIX_PATTERNS);
 
   function readStreetLine(cells: string[], addressStreetLine: string): string {
-    const number = getCell(cells, columns.number);
+    const number = getDigitsCell(cells, columns.number);
     const street = getCell(cells, columns.street);
     if (street === '' || (number === '' && addressStreetLine !== '')) {
       return addressStreetLine;
@@ -119,13 +120,11 @@ export function createAddressRowParser(
       lng: coordinates.lng,
     };
 
-    const address = formatAddress(record);
     if (record.streetLine === '') {
       return { reason: 'The street is missing.' };
     }
-    if (address.includes('\0')) {
-      return { reason: 'The address has an unreadable character.' };
-    }
-    return address.length > MAX_NAME_LENGTH ? { reason: TOO_LONG_REASON } : { record };
+    return formatAddress(record).length > MAX_NAME_LENGTH
+      ? { reason: TOO_LONG_REASON }
+      : { record };
   };
 }

@@ -3,7 +3,12 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { selectNearestAddresses } from '../../repositories/addresses';
 import type { NearestRowsFilter } from '../../repositories/nearestRows';
-import { selectMatchingTowns, selectZipCodes, type Town } from '../../repositories/towns';
+import {
+  selectMatchingTowns,
+  selectStates,
+  selectZipCodes,
+  type Town,
+} from '../../repositories/towns';
 import { buildNameQuery, listSearchTerms } from '../../search/searchTerms';
 import { formatAddress } from './addressText';
 
@@ -35,8 +40,7 @@ async function searchTowns(
   );
 }
 
-/** Returns the towns, ZIP codes and street addresses that match `words`, nearest first. */
-export async function searchAddresses(
+async function findMatchingLocations(
   database: Knex,
   words: string[],
   origin: Coordinates,
@@ -58,4 +62,33 @@ export async function searchAddresses(
     .toSpliced(RESERVED_TOWN_COUNT, 0, ...streetLocations)
     .slice(0, limit);
   return sortBy(locations, [(location) => getDistanceMeters(origin, location)]);
+}
+
+/** Replaces a final state name, complete or not, with its code. Returns undefined without one. */
+async function abbreviateState(database: Knex, words: string[]): Promise<string[] | undefined> {
+  const states = await selectStates(database);
+  for (const wordCount of [2, 1]) {
+    const namePrefix = words.slice(-wordCount).join(' ');
+    const state = states.find(({ name }) => name.toLowerCase().startsWith(namePrefix));
+    // Two letters are already a code: MA is not the start of Maine.
+    if (state && namePrefix.length > 2 && words.length > wordCount) {
+      return [...words.slice(0, -wordCount), state.code.toLowerCase()];
+    }
+  }
+  return undefined;
+}
+
+/** Returns the towns, ZIP codes and street addresses that match `words`, nearest first. */
+export async function searchAddresses(
+  database: Knex,
+  words: string[],
+  origin: Coordinates,
+  limit: number,
+): Promise<NamedLocation[]> {
+  const locations = await findMatchingLocations(database, words, origin, limit);
+  // The words as typed take precedence, because streets and towns are named after states.
+  const abbreviatedWords = locations.length === 0 && (await abbreviateState(database, words));
+  return abbreviatedWords
+    ? findMatchingLocations(database, abbreviatedWords, origin, limit)
+    : locations;
 }

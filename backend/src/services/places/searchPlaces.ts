@@ -32,6 +32,9 @@ async function resolveOrigin(
 
 async function buildTypoQuery({ database, actor }: UserContext, words: string[]): Promise<string> {
   const corrections = listCorrections(words);
+  if (corrections.length === 0) {
+    return '';
+  }
   const candidateTerms = uniq(corrections.flatMap(({ requiredTerms }) => requiredTerms));
   const knownTerms = new Set(await selectKnownNameTerms(database, actor.orgId, candidateTerms));
   return corrections
