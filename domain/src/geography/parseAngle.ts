@@ -1,4 +1,4 @@
-export type Axis = 'lat' | 'lng';
+type Axis = 'lat' | 'lng';
 
 /** A latitude or a longitude as written, before range checks. */
 export interface Angle {

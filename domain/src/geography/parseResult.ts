@@ -1,6 +1,6 @@
 import type { Coordinates } from '../schemas/fields';
 
-export interface ValidCoordinates extends Coordinates {
+interface ValidCoordinates extends Coordinates {
   kind: 'coordinates';
 }
 

@@ -15,9 +15,9 @@ import { formatAddress } from './addressText';
 /** Matching towns keep this many results, however many street addresses are nearer. */
 const RESERVED_TOWN_COUNT = 2;
 
-function countMatchingWords(words: string[], text: string): number {
+function matchesWords(text: string, words: string[]): boolean {
   const terms = listSearchTerms(text);
-  return words.filter((word) => terms.includes(word)).length;
+  return words.every((word) => terms.includes(word));
 }
 
 function convertTownToLocation(row: Town): NamedLocation {
@@ -35,9 +35,7 @@ async function searchTowns(
     return selectMatchingTowns(database, filter);
   }
   const zipCodes = await selectZipCodes(database, zips);
-  return zipCodes.filter(
-    (zipCode) => countMatchingWords(words, formatAddress(zipCode)) === words.length,
-  );
+  return zipCodes.filter((zipCode) => matchesWords(formatAddress(zipCode), words));
 }
 
 async function findMatchingLocations(
@@ -55,7 +53,7 @@ async function findMatchingLocations(
 
   const streetLocations = uniqBy(addressRows, ({ address }) => address)
     // A town's name or ZIP code alone asks for the town, not for the houses in it.
-    .filter(({ streetLine }) => towns.length === 0 || countMatchingWords(words, streetLine) > 0)
+    .filter(({ streetLine }) => towns.length === 0 || matchesWords(streetLine, words.slice(0, 1)))
     .map(({ streetLine, ...location }) => ({ name: streetLine, ...location }));
   const locations = towns
     .map(convertTownToLocation)
