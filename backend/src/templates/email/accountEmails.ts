@@ -14,7 +14,7 @@ export function renderInvitationEmail(
     subject: `Join ${organizationName} on Liftline`,
     paragraphs: [
       `${organizationName} has invited you to Liftline, the app for requesting and following air-medical transports.`,
-      `Open the app, tap "I have a code", and enter ${recipient.email}, this code and a password of your choice.`,
+      `Open the app, tap "I have an invitation code", and enter ${recipient.email}, this code and a password of your choice.`,
     ],
     code,
     footer:
