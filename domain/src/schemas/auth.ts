@@ -3,6 +3,9 @@ import { countCharacters } from './fields';
 import type { Organization } from './organization';
 import { emailSchema, type Role, type User } from './user';
 
+// Node and Hermes both provide TextEncoder, but this package compiles without either's types.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 export const MIN_PASSWORD_LENGTH = 10;
 // bcrypt ignores every byte after the 72nd.
 const MAX_PASSWORD_BYTES = 72;
