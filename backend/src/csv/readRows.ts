@@ -23,6 +23,8 @@ export const PARSER_OPTIONS = {
   relax_quotes: true,
   skip_empty_lines: true,
   max_record_size: 100_000,
+  // Bounds the cell count, because empty cells do not count toward max_record_size.
+  ignore_last_delimiters: 20_000,
 };
 
 const LINE_BREAK_PATTERN = /\r\n|\r|\n/g;

@@ -216,6 +216,7 @@ it.each([
     413,
     'more than 50,000 rows',
   ],
+  ['too many cells in a row', CLEAN_FILE + ','.repeat(200_000), 400, 'Line 4 is too long'],
   ['too many bytes', Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a'), 413, 'larger than 20 MB'],
 ])('rejects a whole file with %s', async (_description, file, expectedStatus, expectedCause) => {
   const response = await uploadPlaces(client, file).expect(expectedStatus);
