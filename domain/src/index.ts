@@ -1,6 +1,7 @@
 export * from './acknowledgements';
 export * from './alerts';
 export * from './errors';
+export * from './eta';
 export * from './geography/distance';
 export * from './geography/formatCoordinates';
 export * from './geography/parseCoordinates';
@@ -20,3 +21,4 @@ export * from './schemas/place';
 export * from './schemas/user';
 export * from './socketEvents';
 export * from './status';
+export * from './units';

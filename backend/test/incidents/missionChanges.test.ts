@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createClient } from '../support/api';
 import {
   acceptIncident,
   createIncidentInStatus,
@@ -34,6 +35,18 @@ describe('reassignment', () => {
     const response = await putAssignment(parties.specialist, incident, parties.aircraft.id, 30);
 
     expect(response.body).toMatchObject({ status: 'en_route', etaMinutes: 30 });
+  });
+
+  it('revises the ETA of an aircraft that was taken out of service during the mission', async () => {
+    const parties = await createLinkedOrganizations();
+    const incident = await createIncidentInStatus(parties, 'en_route');
+    await createClient(parties.specialist)
+      .patch(`/aircraft/${parties.aircraft.id}`)
+      .send({ inService: false });
+
+    const response = await putAssignment(parties.specialist, incident, parties.aircraft.id, 30);
+
+    expect(response.body.etaMinutes).toBe(30);
   });
 
   it('records both aircraft of a swap', async () => {

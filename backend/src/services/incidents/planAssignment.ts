@@ -9,7 +9,9 @@ export async function planAssignment(
   { aircraftId, etaMinutes }: Assignment,
 ): Promise<Omit<IncidentChange, 'kind'>> {
   const aircraft = await lockAircraft(transaction, incident.transportOrgId, aircraftId);
-  if (!aircraft?.inService || aircraft.mode !== incident.mode) {
+  // An aircraft taken out of service during its mission can still have its ETA revised.
+  const isUsable = aircraft?.inService || aircraftId === incident.aircraftId;
+  if (!isUsable || aircraft?.mode !== incident.mode) {
     throw new ApiError(
       'AIRCRAFT_UNAVAILABLE',
       `aircraftId ${aircraftId} is not an in-service aircraft of the company with mode ${incident.mode}`,
