@@ -1,0 +1,33 @@
+import type { ThreadReference } from '@liftline/domain';
+
+export const queryKeys = {
+  session: ['session'],
+  notificationPermission: ['notificationPermission'],
+  pushRegistration: ['pushRegistration'],
+  transportCompanies: ['transportCompanies'],
+  organizationLinks: ['organizationLinks'],
+  fleet: ['fleet'],
+  incidents: {
+    all: ['incidents'],
+    active: ['incidents', 'active'],
+    allRecent: ['incidents', 'recent'],
+    recent: (filter: object) => ['incidents', 'recent', filter],
+    detail: (incidentId: string) => ['incidents', 'detail', incidentId],
+    allDetails: ['incidents', 'detail'],
+  },
+  messages: {
+    threads: ['messages', 'threads'],
+    thread: ({ incidentId, thread }: ThreadReference) => ['messages', 'thread', incidentId, thread],
+  },
+  places: {
+    all: ['places'],
+    counts: ['places', 'counts'],
+    list: (filter: object) => ['places', 'list', filter],
+    search: (query: object) => ['places', 'search', query],
+  },
+  users: {
+    all: ['users'],
+    counts: ['users', 'counts'],
+    list: (searchText: string) => ['users', 'list', searchText],
+  },
+};
