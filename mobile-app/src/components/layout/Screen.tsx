@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
+import { createThemedStyles, FIXED_BAR_FONT_SCALE, SPACING } from '@/theme';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** The main action, in a bar that stays above the safe area and the keyboard. */
+  footer?: ReactNode;
+  /** False for content that fills the screen or scrolls by itself, such as a map or a list. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every signed-in screen: header, connection banner, content and bottom bar. */
+export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const bottomBar = footer ? (
+    <View
+      style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+    </View>
+  ) : null;
+
+  // The open keyboard covers the bottom safe area, so both layouts subtract that inset.
+  if (!isScrollable) {
+    return (
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={styles.screen}
+      >
+        {header}
+        <ConnectionBanner />
+        <View style={styles.screen}>{children}</View>
+        {bottomBar}
+      </KeyboardAvoidingView>
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      {header}
+      <ConnectionBanner />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: insets.bottom + SPACING.lg },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>{bottomBar}</KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}));

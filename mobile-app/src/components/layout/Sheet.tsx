@@ -1,0 +1,145 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { IsInsideSheetContext } from '@/components/ui/BaseInput';
+import { IconButton } from '@/components/ui/IconButton';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useDiscardConfirmation } from '@/hooks/useUnsavedChangesGuard';
+import { createThemedStyles, RADII, SPACING } from '@/theme';
+import { Column, Row } from './Flex';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called after the user dismisses the sheet. The parent then stops rendering it. */
+  onClose: () => void;
+  /** While true, a swipe or a tap outside does not close the sheet, and closing asks first. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
+  return (
+    <BottomSheetBackdrop
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+      {...props}
+    />
+  );
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop pressBehavior="none" {...props} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet that is open for as long as it is rendered. */
+export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  const confirmDiscard = useDiscardConfirmation();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  // A sheet is drawn above every screen, so it closes when an alert opens another one.
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (isScreenFocused) {
+      sheetRef.current?.present();
+    } else {
+      sheetRef.current?.dismiss();
+    }
+  }, [isScreenFocused]);
+
+  async function closeSheet() {
+    if (!hasUnsavedInput || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  useBackButton(() => void closeSheet());
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={onClose}
+      topInset={insets.top + SPACING.sm}
+      enablePanDownToClose={!hasUnsavedInput}
+      // Dragging the content would take the gesture from a picker wheel.
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      backdropComponent={hasUnsavedInput ? InertBackdrop : Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // By default the sheet is one accessibility element, which hides its controls.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <Row align="flex-start">
+            <Column grow gap="none">
+              <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="secondary" numberOfLines={3}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Column>
+            <View style={styles.closeButton}>
+              <IconButton
+                variant="muted"
+                icon="close"
+                label="Close"
+                onPress={() => void closeSheet()}
+              />
+            </View>
+          </Row>
+          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.round,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  closeButton: { margin: -SPACING.sm },
+}));

@@ -1,0 +1,3 @@
+export * from './metrics';
+export type { ColorName, Tone } from './palettes';
+export * from './useTheme';
