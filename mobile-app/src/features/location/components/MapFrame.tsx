@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { RADII, SPACING } from '@/theme';
+
+interface MapFrameProps {
+  map: ReactNode;
+  isSatellite: boolean;
+  onSatelliteChange: (isSatellite: boolean) => void;
+  /** Floats over the top of the map. */
+  panel?: ReactNode;
+  /** Floats at the bottom, beside the layer button. */
+  action?: ReactNode;
+  areButtonsHidden?: boolean;
+}
+
+/** A full-screen map with floating controls. */
+export function MapFrame({
+  map,
+  isSatellite,
+  onSatelliteChange,
+  panel,
+  action,
+  areButtonsHidden,
+}: MapFrameProps) {
+  return (
+    <>
+      <View style={styles.map}>{map}</View>
+      <View style={styles.controls}>
+        {panel}
+        {!areButtonsHidden && (
+          <Row style={styles.buttons}>
+            <IconButton
+              variant="floating"
+              icon={isSatellite ? 'map-outline' : 'layers-outline'}
+              label={isSatellite ? 'Show street map' : 'Show satellite view'}
+              onPress={() => onSatelliteChange(!isSatellite)}
+            />
+            {action}
+          </Row>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The map extends beneath the header's rounded corners and the connection banner.
+  map: { position: 'absolute', top: -RADII.header * 4, right: 0, bottom: 0, left: 0 },
+  controls: {
+    flex: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  // The bottom left corner stays free for Google's logo.
+  buttons: { marginTop: 'auto', alignSelf: 'flex-end', maxWidth: '100%' },
+});

@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '@/api/ApiError';
+import { useToast } from '@/providers/ToastHost';
+import { useUserScope } from '@/providers/userScope';
+import { updateDraft, type Draft } from '@/store/draftStore';
+import { playErrorHaptic } from '@/utils/haptics';
+import { buildRequestBody } from '../requestBody';
+import { useDraftCompletion } from './useDraftCompletion';
+
+export const SEND_REQUEST_MUTATION = { mutationKey: ['sendRequest'] };
+
+export function useSendRequest() {
+  const { api, draftStore } = useUserScope();
+  const { completeDraft, replaceDraft } = useDraftCompletion();
+  const showToast = useToast();
+
+  async function openTeammateRequest(previousIncidentId: string) {
+    const { nextIncidentId } = await api.incidents.readIncident(previousIncidentId);
+    replaceDraft(await api.incidents.readIncident(nextIncidentId ?? previousIncidentId));
+    showToast('This was already requested again', 'warning');
+  }
+
+  async function sendDraft(draft: Draft) {
+    // The lock is on disk before the request leaves, so a restart knows that it may exist.
+    await draftStore.setState({ draft: { ...draft, isLocked: true } });
+    try {
+      completeDraft(await api.incidents.createIncident(buildRequestBody(draft)));
+    } catch (error) {
+      if (draft.payload.previousIncident && hasErrorCode(error, 'DUPLICATE_RECORD')) {
+        await openTeammateRequest(draft.payload.previousIncident.id);
+        return;
+      }
+      // The server gives these answers only when no incident has the clientId.
+      if (hasErrorCode(error, 'VALIDATION_FAILED', 'STATUS_CONFLICT')) {
+        updateDraft(draftStore, draft.clientId, { isLocked: false });
+      }
+      throw error;
+    }
+  }
+
+  return useMutation({ ...SEND_REQUEST_MUTATION, mutationFn: sendDraft, onError: playErrorHaptic });
+}
