@@ -1,0 +1,48 @@
+import {
+  formatTypeAndMode,
+  listAircraftOffers,
+  MODE_LABELS,
+  type Incident,
+} from '@liftline/domain';
+import { Notice } from '@/components/feedback/Notice';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Sheet } from '@/components/layout/Sheet';
+import { joinParts } from '@/utils/formatText';
+import { getVehicleLabel } from '@/utils/labels';
+import { useFleet } from '../hooks/useFleet';
+import { formatIncidentLocation } from '../incidentText';
+import { AssignmentForm } from './AssignmentForm';
+import { TurndownNotices } from './TurndownNotices';
+
+interface AssignmentSheetProps {
+  incident: Incident;
+  onClose: () => void;
+}
+
+export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
+  const fleetQuery = useFleet();
+  const offers = fleetQuery.data && listAircraftOffers(fleetQuery.data, incident);
+  const vehicleName =
+    `${MODE_LABELS[incident.mode]} ${getVehicleLabel(incident.mode)}`.toLowerCase();
+
+  return (
+    <Sheet
+      title={`${incident.status === 'requested' ? 'Accept' : 'Update'} ${incident.number}`}
+      subtitle={joinParts(formatTypeAndMode(incident), formatIncidentLocation(incident))}
+      onClose={onClose}
+    >
+      <TurndownNotices turndowns={incident.turndowns} />
+      {!offers && <QueryFallback query={fleetQuery} />}
+      {offers?.length === 0 && (
+        <Notice
+          tone="warning"
+          title={`No ${vehicleName} available`}
+          message="Return one to service, or decline so that the crew can ask another operator."
+        />
+      )}
+      {offers && offers.length > 0 && (
+        <AssignmentForm incident={incident} offers={offers} onAssigned={onClose} />
+      )}
+    </Sheet>
+  );
+}

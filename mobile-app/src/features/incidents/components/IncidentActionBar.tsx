@@ -1,0 +1,172 @@
+import {
+  canActOnIncident,
+  getCreateAction,
+  getNextStatus,
+  getStatusLabel,
+  hasPermission,
+  isTransitionAllowed,
+  isTurnedDown,
+  type Incident,
+  type StatusChange,
+} from '@liftline/domain';
+import { StyleSheet } from 'react-native';
+import type { Confirmation } from '@/components/feedback/ConfirmDialog';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { useUnreadCount } from '@/features/messages/hooks/useThreads';
+import { useDraftActions } from '@/features/request/hooks/useDraftActions';
+import { useCallPhone } from '@/hooks/useCallPhone';
+import { useAppNavigation } from '@/navigation/routes';
+import { useConfirmation } from '@/providers/DialogHost';
+import { useSession } from '@/providers/userScope';
+import { useStatusChange } from '../hooks/useIncidentActions';
+import { useOpenIncident } from '../hooks/useOpenIncident';
+import { getOtherOrganization } from '../incidentText';
+import { ActionFailure } from './ActionFailure';
+import type { SheetAction } from './IncidentActionSheet';
+
+interface IncidentActionBarProps {
+  incident: Incident;
+  onOpenSheet: (action: SheetAction) => void;
+}
+
+export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarProps) {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const callPhone = useCallPhone();
+  const openIncident = useOpenIncident();
+  const { requestAgain } = useDraftActions();
+  const statusChange = useStatusChange(incident.id);
+  const unreadCount = useUnreadCount({ incidentId: incident.id });
+
+  const { id: incidentId, number, nextIncidentId } = incident;
+  const otherOrganization = getOtherOrganization(incident, session.orgId);
+  const nextStatus = getNextStatus(incident.status);
+  const canAnswer = canActOnIncident(session, incident, 'acceptIncident');
+  const canAdvance =
+    canActOnIncident(session, incident, 'advanceIncident') &&
+    nextStatus !== undefined &&
+    nextStatus !== 'accepted';
+  const canRequestAgain =
+    isTurnedDown(incident) &&
+    !nextIncidentId &&
+    hasPermission(session, getCreateAction(incident.type));
+  const canOpenNext = nextIncidentId !== null && incident.requestingOrgId === session.orgId;
+  const hasMainAction = canAnswer || canAdvance || canRequestAgain || canOpenNext;
+  // An event can show that a change whose response was lost did succeed.
+  const failedChange =
+    statusChange.isError && isTransitionAllowed(incident, statusChange.variables.status)
+      ? statusChange.variables
+      : undefined;
+
+  async function confirmStatusChange(
+    change: StatusChange,
+    confirmation: Omit<Confirmation, 'message'>,
+  ) {
+    if (
+      await requestConfirmation({
+        ...confirmation,
+        message: `${otherOrganization.name} is alerted at once. This can’t be undone.`,
+      })
+    ) {
+      statusChange.mutate(change);
+    }
+  }
+
+  function cancelIncident() {
+    void confirmStatusChange(
+      { status: 'cancelled' },
+      {
+        title: `Cancel ${number}?`,
+        confirmLabel: 'Cancel request',
+        cancelLabel: 'Keep request',
+        isDestructive: true,
+      },
+    );
+  }
+
+  return (
+    <>
+      {failedChange && (
+        <ActionFailure
+          incident={incident}
+          error={statusChange.error}
+          onRetry={() => statusChange.mutate(failedChange)}
+        />
+      )}
+      <Row>
+        {canActOnIncident(session, incident, 'cancelIncident') && (
+          <Button
+            grow
+            isCompact={hasMainAction}
+            variant="dangerOutline"
+            label="Cancel"
+            isLoading={statusChange.isPending}
+            onPress={cancelIncident}
+          />
+        )}
+        <Button
+          grow
+          isCompact={hasMainAction}
+          variant="outline"
+          icon="call"
+          label="Call"
+          onPress={() => callPhone(otherOrganization.dispatchPhone)}
+        />
+        <Button
+          grow
+          isCompact={hasMainAction}
+          variant={hasMainAction ? 'outline' : 'primary'}
+          icon="chatbubbles"
+          label="Messages"
+          onPress={() =>
+            navigation.navigate('IncidentMessages', { incidentId, thread: 'transport' })
+          }
+        />
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </Row>
+
+      {canAnswer && (
+        <Row>
+          <Button
+            grow
+            variant="dangerOutline"
+            label="Decline"
+            onPress={() => onOpenSheet('declineIncident')}
+          />
+          <Button grow label="Accept" onPress={() => onOpenSheet('acceptIncident')} />
+        </Row>
+      )}
+      {canAdvance && (
+        <Button
+          label={`Mark ${getStatusLabel(nextStatus, incident.mode)}`}
+          isLoading={statusChange.isPending}
+          onPress={() =>
+            void confirmStatusChange(
+              { status: nextStatus },
+              {
+                title: `Mark ${getStatusLabel(nextStatus, incident.mode)}?`,
+                confirmLabel: 'Confirm',
+              },
+            )
+          }
+        />
+      )}
+      {canRequestAgain && (
+        <Button
+          variant="danger"
+          icon="refresh"
+          label="Request again"
+          onPress={() => void requestAgain(incident)}
+        />
+      )}
+      {canOpenNext && (
+        <Button label="Open the new request" onPress={() => openIncident(nextIncidentId)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { position: 'absolute', top: -6, right: -4 } });

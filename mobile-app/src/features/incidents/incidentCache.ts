@@ -1,0 +1,127 @@
+import {
+  isFinalStatus,
+  type AircraftPositionEvent,
+  type Incident,
+  type PendingAcknowledgement,
+} from '@liftline/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import { flattenPages, type PagedData } from '@/api/pagedQuery';
+import { queryKeys } from '@/api/queryKeys';
+
+export function findPendingAcknowledgement(
+  incident: Incident,
+  orgId: string,
+): PendingAcknowledgement | undefined {
+  return incident.pendingAcknowledgements.find((pending) => pending.orgId === orgId);
+}
+
+function applyPosition(
+  incident: Incident,
+  { aircraftId, lat, lng, reportedAt }: Omit<AircraftPositionEvent, 'incidentId'>,
+): Incident {
+  const { aircraft } = incident;
+  if (
+    aircraft?.id !== aircraftId ||
+    isFinalStatus(incident.status) ||
+    reportedAt <= (aircraft.position?.reportedAt ?? '')
+  ) {
+    return incident;
+  }
+  return { ...incident, aircraft: { ...aircraft, position: { lat, lng, reportedAt } } };
+}
+
+/**
+ * Returns the copy with the higher version. A position report does not change the version, so the
+ * later position is kept whichever copy holds it.
+ */
+export function pickNewerIncident(cached: Incident | undefined, incoming: Incident): Incident {
+  if (cached && cached.version > incoming.version) {
+    return cached;
+  }
+  const aircraft = cached?.aircraft;
+  return aircraft?.position
+    ? applyPosition(incoming, { aircraftId: aircraft.id, ...aircraft.position })
+    : incoming;
+}
+
+/** Returns `activeList` with `incoming` added, replaced or removed. Other items keep their identity. */
+function mergeIntoActiveList(
+  activeList: Incident[],
+  incoming: Incident,
+  orgId: string,
+): Incident[] {
+  const incident = pickNewerIncident(
+    activeList.find(({ id }) => id === incoming.id),
+    incoming,
+  );
+  const otherIncidents = activeList.filter(({ id }) => id !== incident.id);
+  const isActive = !isFinalStatus(incident.status) || findPendingAcknowledgement(incident, orgId);
+  return isActive ? [incident, ...otherIncidents] : otherIncidents;
+}
+
+/** Applies the events that arrived after `fetchStartedAt` to a list that may predate them. */
+export function reconcileActiveList(
+  queryClient: QueryClient,
+  orgId: string,
+  fetchedList: Incident[],
+  fetchStartedAt: number,
+): Incident[] {
+  const changedIncidents = queryClient
+    .getQueriesData<Incident>({
+      queryKey: queryKeys.incidents.allDetails,
+      predicate: ({ state }) => state.dataUpdatedAt >= fetchStartedAt,
+    })
+    .flatMap(([, incident]) => incident ?? []);
+  return changedIncidents.reduce(
+    (list, incident) => mergeIntoActiveList(list, incident, orgId),
+    fetchedList,
+  );
+}
+
+/** Brings the detail copies of fetched list items up to date, so that both show the same offline. */
+export function refreshCachedDetails(queryClient: QueryClient, incidents: Incident[]): Incident[] {
+  return incidents.map(
+    (incident) =>
+      queryClient.setQueryData<Incident>(
+        queryKeys.incidents.detail(incident.id),
+        (cached) => cached && pickNewerIncident(cached, incident),
+      ) ?? incident,
+  );
+}
+
+export function findListedIncident(
+  queryClient: QueryClient,
+  incidentId: string,
+): Incident | undefined {
+  const activeList = queryClient.getQueryData<Incident[]>(queryKeys.incidents.active) ?? [];
+  const recentLists = queryClient
+    .getQueriesData<PagedData<Incident>>({ queryKey: queryKeys.incidents.allRecent })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
+  return [...activeList, ...recentLists]
+    .filter(({ id }) => id === incidentId)
+    .reduce<Incident | undefined>(pickNewerIncident, undefined);
+}
+
+/** Writes an incident from an event or a response to every cached copy that is not newer. */
+export function storeIncident(queryClient: QueryClient, orgId: string, incoming: Incident): void {
+  const detailKey = queryKeys.incidents.detail(incoming.id);
+  const cached =
+    queryClient.getQueryData<Incident>(detailKey) ?? findListedIncident(queryClient, incoming.id);
+  const incident = pickNewerIncident(cached, incoming);
+
+  queryClient.setQueryData(detailKey, incident);
+  queryClient.setQueryData<Incident[]>(
+    queryKeys.incidents.active,
+    (list) => list && mergeIntoActiveList(list, incident, orgId),
+  );
+  if (incident.version !== cached?.version) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.incidents.allRecent });
+  }
+}
+
+export function storePosition(queryClient: QueryClient, position: AircraftPositionEvent): void {
+  queryClient.setQueryData<Incident>(
+    queryKeys.incidents.detail(position.incidentId),
+    (incident) => incident && applyPosition(incident, position),
+  );
+}
