@@ -1,0 +1,35 @@
+import type { ThreadReference } from '@liftline/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { createPagedQueryOptions } from '@/api/pagedQuery';
+import { queryKeys } from '@/api/queryKeys';
+import { useConnectionStatus } from '@/hooks/useConnection';
+import { useUserScope } from '@/providers/userScope';
+
+/** Loads a thread, newest first, and marks it read while it is on the screen. */
+export function useThreadMessages({ incidentId, thread }: ThreadReference) {
+  const { api, queryClient } = useUserScope();
+  const isScreenFocused = useIsFocused();
+  const isLive = useConnectionStatus() === 'live';
+
+  const messagesQuery = useInfiniteQuery(
+    createPagedQueryOptions(queryKeys.messages.thread({ incidentId, thread }), (cursor) =>
+      api.messages.listMessages({ incidentId, thread }, cursor),
+    ),
+  );
+  const { mutate: saveReadPosition } = useMutation({
+    mutationFn: api.messages.saveReadPosition,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.messages.threads }),
+  });
+
+  // `isLive` changes on every return to the foreground, which runs the effect again.
+  const messageId = messagesQuery.data?.[0]?.id;
+  useEffect(() => {
+    if (messageId && isScreenFocused && isLive && focusManager.isFocused()) {
+      saveReadPosition({ incidentId, thread, messageId });
+    }
+  }, [incidentId, thread, messageId, isScreenFocused, isLive, saveReadPosition]);
+
+  return messagesQuery;
+}
