@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { createLogger } from './config/logger';
@@ -18,6 +18,7 @@ export interface ApiServerOptions {
 }
 
 export interface ApiServer {
+  httpServer: Server;
   port: number;
   stop: () => Promise<void>;
 }
@@ -46,5 +47,5 @@ export async function startApiServer({
     await database.destroy();
   }
 
-  return { port, stop };
+  return { httpServer, port, stop };
 }

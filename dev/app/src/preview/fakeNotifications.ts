@@ -1,0 +1,43 @@
+import type { Alert } from '@liftline/domain';
+import { create } from 'zustand';
+import { playTone } from '@/adapters/audio';
+import type { NotificationAdapter, NotificationPermission } from '@/adapters/types';
+
+const PERMISSION_KEY = 'preview:notificationPermission';
+
+interface NotificationTray {
+  alert?: Alert;
+  tapListener?: (alert: Alert) => void;
+}
+
+export const useNotificationTray = create<NotificationTray>(() => ({}));
+
+function grantPermission(): Promise<NotificationPermission> {
+  localStorage.setItem(PERMISSION_KEY, 'granted');
+  return Promise.resolve('granted');
+}
+
+export const fakeNotifications: NotificationAdapter = {
+  getPermission: () =>
+    Promise.resolve(
+      (localStorage.getItem(PERMISSION_KEY) ?? 'undetermined') as NotificationPermission,
+    ),
+  requestPermission: grantPermission,
+  openSettings: () => grantPermission().then(() => location.reload()),
+  getPushToken: () => Promise.resolve({ token: 'browser-preview', platform: 'android' }),
+
+  async presentAlert(alert) {
+    useNotificationTray.setState({ alert });
+    // A browser plays no sound before the first click on the page.
+    if (navigator.userActivation.hasBeenActive) {
+      await playTone(alert.type);
+    }
+  },
+
+  addTapListener(tapListener) {
+    useNotificationTray.setState({ tapListener });
+    return () => useNotificationTray.setState({ tapListener: undefined });
+  },
+
+  clearDevice: () => Promise.resolve(useNotificationTray.setState({ alert: undefined })),
+};
