@@ -1,0 +1,55 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { findText } from './appActions';
+
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+
+// The default device is last, so that a tour continues at its size.
+const DEVICES = [
+  { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 20 } },
+];
+
+const LAYOUT_DELAY_MS = 350;
+
+async function saveScreenshots(page: Page, name: string): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of DEVICES) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: `screenshot-output/${colorScheme}-${viewport.width}/${name}.png`,
+        style: '[data-testid="notification"] { display: none }',
+      });
+    }
+  }
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+    const findings = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+    );
+    expect.soft(findings, `Accessibility of ${name} in the ${colorScheme} theme`).toEqual([]);
+  }
+}
+
+/** Waits for `expectedText`, then saves the screen's pictures or checks its accessibility. */
+export async function inspectScreen(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+): Promise<void> {
+  await expect(findText(page, expectedText).first()).toBeVisible();
+  await (test.info().project.name === 'screenshots'
+    ? saveScreenshots(page, name)
+    : checkAccessibility(page, name));
+}
