@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { RootProviders } from '@/providers/RootProviders';
+import { ThemeHost } from '@/providers/ThemeHost';
 
 interface AppProps {
   apiUrl: string;
@@ -9,8 +10,10 @@ interface AppProps {
 
 export function App({ apiUrl, adapters }: AppProps) {
   return (
-    <RootProviders apiUrl={apiUrl} adapters={adapters}>
-      <AppNavigation />
-    </RootProviders>
+    <ThemeHost>
+      <RootProviders apiUrl={apiUrl} adapters={adapters}>
+        <AppNavigation />
+      </RootProviders>
+    </ThemeHost>
   );
 }

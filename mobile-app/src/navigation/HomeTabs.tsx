@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
 import { formatBadgeCount } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ActiveScreen } from '@/features/incidents/screens/ActiveScreen';
@@ -10,7 +11,6 @@ import { RecentScreen } from '@/features/incidents/screens/RecentScreen';
 import { useUnreadCount } from '@/features/messages/hooks/useThreads';
 import { ThreadsScreen } from '@/features/messages/screens/ThreadsScreen';
 import { ProfileScreen } from '@/features/profile/screens/ProfileScreen';
-import { TEXT_STYLES, useColors } from '@/theme';
 import { SessionTasks } from './SessionTasks';
 
 const Tab =
@@ -30,8 +30,19 @@ function buildIconOption(icon: IconName, focusedIcon: IconName): BottomTabNaviga
   };
 }
 
+function renderTabLabel({ focused, children }: { focused: boolean; children: string }) {
+  return (
+    <AppText
+      variant="caption"
+      color={focused ? 'primary' : 'secondaryText'}
+      allowFontScaling={false}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 export function HomeTabs() {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   const badgeOptions = unreadCount > 0 && {
@@ -44,9 +55,8 @@ export function HomeTabs() {
       <Tab.Navigator
         screenOptions={{
           headerShown: false,
-          tabBarInactiveTintColor: colors.secondaryText,
-          tabBarLabelStyle: TEXT_STYLES.caption,
-          tabBarAllowFontScaling: false,
+          tabBarLabel: renderTabLabel,
+          tabBarBadgeStyle: { top: -2, end: -8, fontSize: 11, fontWeight: '700' },
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         }}
       >

@@ -1,11 +1,11 @@
-import { useColorScheme, type StyleSheet } from 'react-native';
-import { useThemeStore } from '@/store/themeStore';
+import { createContext, use } from 'react';
+import type { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './palettes';
 
+export const IsDarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  const systemScheme = useColorScheme();
-  const preference = useThemeStore((state) => state.preference);
-  return (preference === 'system' ? systemScheme : preference) === 'dark';
+  return use(IsDarkThemeContext);
 }
 
 export function useColors(): Colors {

@@ -56,7 +56,14 @@ function SchematicMarker({ marker, point, isSatellite, onDrop }: SchematicMarker
 }
 
 /** Stands in for the Google map: a grid with a scale bar, markers and the route line. */
-export function SchematicMap({ focus, markers, route = [], isSatellite, onLongPress }: MapProps) {
+export function SchematicMap({
+  focus,
+  markers,
+  route = [],
+  isSatellite,
+  isInteractive = true,
+  onLongPress,
+}: MapProps) {
   const colors = useColors();
   const themeName = useIsDarkTheme() ? 'dark' : 'light';
   const [size, setSize] = useState({ width: 1, height: 1 });
@@ -107,7 +114,13 @@ export function SchematicMap({ focus, markers, route = [], isSatellite, onLongPr
           />
         </svg>
       </Pressable>
-      <View style={[styles.scaleBar, { width: gridPoints, borderColor: colors[scaleColor] }]}>
+      <View
+        style={[
+          styles.scaleBar,
+          isInteractive ? { left: 12 } : { right: 12 },
+          { width: gridPoints, borderColor: colors[scaleColor] },
+        ]}
+      >
         <AppText variant="caption" color={scaleColor}>
           {gridMiles} mi
         </AppText>
@@ -135,7 +148,6 @@ const styles = StyleSheet.create({
   },
   scaleBar: {
     position: 'absolute',
-    left: 12,
     bottom: 10,
     borderBottomWidth: 2,
     pointerEvents: 'none',

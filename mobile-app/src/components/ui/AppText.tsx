@@ -28,7 +28,7 @@ export function AppText({
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[colorName], textAlign: align, flexShrink: 1 },
+        { color: colors[colorName], textAlign: align, flexShrink: 1, minWidth: 0 },
         grow && { flex: 1 },
         style,
       ]}

@@ -13,8 +13,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares the width of a row with the other buttons. */
-  grow?: boolean;
+  /** Shares the width of a row equally, or in proportion to the labels with `byLabel`. */
+  grow?: boolean | 'byLabel';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,6 +53,7 @@ export function Button({
         isDisabled && styles.disabled,
         isCompact && styles.compact,
         grow && styles.grow,
+        grow === true && styles.equalWidth,
         style,
       ]}
     >
@@ -88,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
   outline: { borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: colors.card },
   disabled: { borderWidth: 0, backgroundColor: colors.neutralFill },
   compact: { minHeight: SIZES.touchTarget },
+  equalWidth: { flexBasis: '45%' },
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 }));

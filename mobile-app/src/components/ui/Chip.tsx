@@ -22,7 +22,7 @@ export function Chip({ label, onPress, icon, role = 'button', isSelected }: Chip
       style={[styles.chip, isSelected && styles.selected]}
     >
       {isSelected && <Icon name="checkmark" size={16} color="onSolid" />}
-      {icon && <Icon name={icon} size={18} color="primary" />}
+      {icon && !isSelected && <Icon name={icon} size={18} color="primary" />}
       <AppText variant="label" color={isSelected ? 'onSolid' : 'text'} numberOfLines={1}>
         {label}
       </AppText>

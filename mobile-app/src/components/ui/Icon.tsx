@@ -13,7 +13,12 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'secondaryText' }: IconProps) {
-  const glyphProps = { size, color: useColors()[color], 'aria-hidden': true };
+  const glyphProps = {
+    size,
+    color: useColors()[color],
+    style: { lineHeight: size },
+    'aria-hidden': true,
+  };
   switch (name) {
     case 'rotor':
       return <MaterialDesignIcons name="helicopter" {...glyphProps} />;

@@ -8,9 +8,11 @@ import {
   type IncidentStatus,
   type OrganizationContact,
   type ReasonCategory,
+  type Scene,
   type Turndown,
 } from '@liftline/domain';
 import type { PillProps } from '@/components/ui/Pill';
+import { formatCount, joinParts } from '@/utils/formatText';
 import { formatElapsedTime, formatMinutes } from '@/utils/formatTime';
 
 const STATUS_APPEARANCES: Record<IncidentStatus | 'aborted', Omit<PillProps, 'label'>> = {
@@ -94,4 +96,16 @@ export function formatIncidentDuration({ createdAt, closedAt }: Incident, now: n
 
 export function formatTurndown({ organizationName, category }: Turndown): string {
   return `${organizationName ?? 'Another operator'} ${TURNDOWN_PHRASES[category]}`;
+}
+
+export function formatPatients({ patientCount, ageGroup }: Scene): string {
+  return formatCount(patientCount, ageGroup, ageGroup === 'pediatric' ? ageGroup : undefined);
+}
+
+export function formatPatientSummary(scene: Scene): string {
+  return joinParts(
+    formatPatients(scene),
+    scene.weightKg !== null && `${scene.weightKg} kg`,
+    scene.complaint,
+  );
 }

@@ -23,7 +23,7 @@ export function AlertPermissionNotice() {
       <Notice
         tone="primary"
         icon="notifications"
-        title="Hear it when it happens"
+        title="Don’t miss an update"
         message={
           receivesRequests
             ? 'Liftline sounds an urgent tone for every new request, and tells you when a crew cancels or writes.'

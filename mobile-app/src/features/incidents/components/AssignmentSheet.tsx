@@ -7,10 +7,11 @@ import {
 import { Notice } from '@/components/feedback/Notice';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Sheet } from '@/components/layout/Sheet';
+import { AppText } from '@/components/ui/AppText';
 import { joinParts } from '@/utils/formatText';
 import { getVehicleLabel } from '@/utils/labels';
 import { useFleet } from '../hooks/useFleet';
-import { formatIncidentLocation } from '../incidentText';
+import { formatIncidentLocation, formatPatientSummary } from '../incidentText';
 import { AssignmentForm } from './AssignmentForm';
 import { TurndownNotices } from './TurndownNotices';
 
@@ -31,13 +32,16 @@ export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
       subtitle={joinParts(formatTypeAndMode(incident), formatIncidentLocation(incident))}
       onClose={onClose}
     >
+      <AppText variant="bodyStrong" numberOfLines={3}>
+        {formatPatientSummary(incident.scene)}
+      </AppText>
       <TurndownNotices turndowns={incident.turndowns} />
       {!offers && <QueryFallback query={fleetQuery} />}
       {offers?.length === 0 && (
         <Notice
           tone="warning"
           title={`No ${vehicleName} available`}
-          message="Return one to service, or decline so that the crew can ask another operator."
+          message="Return one to service, or decline so that the requester can ask another operator."
         />
       )}
       {offers && offers.length > 0 && (

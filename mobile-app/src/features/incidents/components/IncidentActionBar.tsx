@@ -54,7 +54,12 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
     !nextIncidentId &&
     hasPermission(session, getCreateAction(incident.type));
   const canOpenNext = nextIncidentId !== null && incident.requestingOrgId === session.orgId;
+  const canCancel = canActOnIncident(session, incident, 'cancelIncident');
   const hasMainAction = canAnswer || canAdvance || canRequestAgain || canOpenNext;
+  const rowButtonProps = {
+    grow: canCancel ? ('byLabel' as const) : true,
+    isCompact: hasMainAction,
+  };
   // An event can show that a change whose response was lost did succeed.
   const failedChange =
     statusChange.isError && isTransitionAllowed(incident, statusChange.variables.status)
@@ -73,6 +78,10 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
     ) {
       statusChange.mutate(change);
     }
+  }
+
+  function formatAdvanceLabel(status: StatusChange['status']) {
+    return `Mark ${getStatusLabel(status, incident.mode).toLowerCase()}`;
   }
 
   function cancelIncident() {
@@ -97,10 +106,9 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
         />
       )}
       <Row>
-        {canActOnIncident(session, incident, 'cancelIncident') && (
+        {canCancel && (
           <Button
-            grow
-            isCompact={hasMainAction}
+            {...rowButtonProps}
             variant="dangerOutline"
             label="Cancel"
             isLoading={statusChange.isPending}
@@ -108,16 +116,14 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
           />
         )}
         <Button
-          grow
-          isCompact={hasMainAction}
+          {...rowButtonProps}
           variant="outline"
           icon="call"
           label="Call"
           onPress={() => callPhone(otherOrganization.dispatchPhone)}
         />
         <Button
-          grow
-          isCompact={hasMainAction}
+          {...rowButtonProps}
           variant={hasMainAction ? 'outline' : 'primary'}
           icon="chatbubbles"
           label="Messages"
@@ -141,13 +147,13 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
       )}
       {canAdvance && (
         <Button
-          label={`Mark ${getStatusLabel(nextStatus, incident.mode)}`}
+          label={formatAdvanceLabel(nextStatus)}
           isLoading={statusChange.isPending}
           onPress={() =>
             void confirmStatusChange(
               { status: nextStatus },
               {
-                title: `Mark ${getStatusLabel(nextStatus, incident.mode)}?`,
+                title: `${formatAdvanceLabel(nextStatus)}?`,
                 confirmLabel: 'Confirm',
               },
             )

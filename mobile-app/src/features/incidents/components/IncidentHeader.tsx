@@ -18,6 +18,7 @@ import { formatClockTime, formatDateTime } from '@/utils/formatTime';
 import {
   formatEta,
   formatIncidentDuration,
+  formatPatientSummary,
   formatTurnedDownHeadline,
   getOtherOrganization,
 } from '../incidentText';
@@ -33,6 +34,9 @@ function formatSummary(incident: Incident, orgId: string, now: number): string {
   return joinParts(
     aircraft?.tailNumber,
     getOtherOrganization(incident, orgId).name,
+    status === 'requested' &&
+      incident.transportOrgId === orgId &&
+      formatPatientSummary(incident.scene),
     estimatedArrivalAt &&
       isStatusBefore(status, 'on_scene') &&
       `${Date.parse(estimatedArrivalAt) > now ? 'arrives' : 'was due'} ${formatClockTime(estimatedArrivalAt)}`,
@@ -79,6 +83,7 @@ export function IncidentHeader({ incident, onBack }: IncidentHeaderProps) {
           </AppText>
         ) : (
           <ClockText
+            variant="label"
             color="onSolid"
             numberOfLines={2}
             formatText={(now) => formatSummary(incident, orgId, now)}

@@ -48,7 +48,7 @@ export function MissionTools({ incident, onOpenSheet }: MissionToolsProps) {
         <ListRow
           leading={<IconTile icon="warning" tone="danger" />}
           title="Abort mission"
-          subtitle={`Alerts the crew and frees the ${vehicleName}`}
+          subtitle={`Alerts the requester, frees the ${vehicleName}`}
           onPress={() => onOpenSheet('abortIncident')}
         />
       )}

@@ -3,7 +3,6 @@ import {
   formatDegreesMinutes,
   type Incident,
   type NamedLocation,
-  type Scene,
 } from '@liftline/domain';
 import { LabeledValues } from '@/components/composite/LabeledValues';
 import { TitledCard } from '@/components/composite/TitledCard';
@@ -11,8 +10,8 @@ import { Column } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useCallPhone } from '@/hooks/useCallPhone';
-import { formatCount } from '@/utils/formatText';
 import { formatPhone } from '@/utils/phone';
+import { formatPatients } from '../incidentText';
 import { HazardsNotice } from './HazardsNotice';
 
 export type RequestDetails = Pick<
@@ -37,10 +36,6 @@ interface RequestSummaryProps {
   isDraft?: boolean;
   /** Gives each section an Edit link. */
   onEdit?: (section: RequestSection) => void;
-}
-
-function formatPatients({ patientCount, ageGroup }: Scene): string {
-  return formatCount(patientCount, ageGroup, ageGroup === 'pediatric' ? ageGroup : undefined);
 }
 
 function LocationLines({ label, location }: { label: string; location: NamedLocation }) {

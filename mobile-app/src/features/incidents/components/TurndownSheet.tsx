@@ -36,7 +36,7 @@ export function TurndownSheet({ incident, onClose }: TurndownSheetProps) {
   return (
     <Sheet
       title={`${verb} ${incident.number}`}
-      subtitle="The crew, and any operator they ask next, will see your reason."
+      subtitle="The requester and the next operator see your reason."
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
     >

@@ -31,11 +31,21 @@ export function IncidentDetailScreen({ navigation, route }: ScreenProps<'Inciden
     return <LoadingScreen title="Incident" query={incidentQuery} />;
   }
 
+  const isCompany = incident.transportOrgId === orgId;
+  const turndowns = <TurndownNotices key="turndowns" turndowns={incident.turndowns} />;
+  const map = <IncidentMapCard key="map" incident={incident} />;
+  const hazards = <HazardsNotice key="hazards" hazards={incident.scene.hazards} />;
+  const timeline = <Timeline key="timeline" incident={incident} />;
+  const tools = <MissionTools key="tools" incident={incident} onOpenSheet={setSheetAction} />;
+  const summary = <RequestSummary key="summary" details={incident} />;
+
   // The company needs earlier turndowns first. At the top of a requester's screen, they could be
   // mistaken for the state of this request.
-  const isCompany = incident.transportOrgId === orgId;
-  const isAwaitingAnswer = isCompany && incident.status === 'requested';
-  const turndownNotices = <TurndownNotices turndowns={incident.turndowns} />;
+  const requesterSections = [map, hazards, timeline, tools, summary, turndowns];
+  const companySections =
+    incident.status === 'requested'
+      ? [turndowns, map, hazards, summary, tools, timeline]
+      : [turndowns, map, hazards, tools, timeline, summary];
 
   return (
     <Screen
@@ -44,14 +54,7 @@ export function IncidentDetailScreen({ navigation, route }: ScreenProps<'Inciden
     >
       <OutcomeNotice incident={incident} />
       <AcknowledgementNotices incident={incident} />
-      {isCompany && turndownNotices}
-      <IncidentMapCard incident={incident} />
-      <HazardsNotice hazards={incident.scene.hazards} />
-      {isAwaitingAnswer && <RequestSummary details={incident} />}
-      <Timeline incident={incident} />
-      <MissionTools incident={incident} onOpenSheet={setSheetAction} />
-      {!isAwaitingAnswer && <RequestSummary details={incident} />}
-      {!isCompany && turndownNotices}
+      {isCompany ? companySections : requesterSections}
       {sheetAction && (
         <IncidentActionSheet
           incident={incident}

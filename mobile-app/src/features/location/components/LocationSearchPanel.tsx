@@ -1,11 +1,13 @@
 import {
   formatDecimalDegrees,
   formatDegreesMinutes,
+  getDistanceMeters,
+  METERS_PER_MILE,
   parseCoordinates,
   type Coordinates,
   type NamedLocation,
 } from '@liftline/domain';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSearchText } from '@/hooks/useSearchText';
@@ -23,7 +25,9 @@ interface LocationSearchPanelProps {
   onSelect: (pin: Pin) => void;
 }
 
-const NEARBY_ZONE_COUNT = 3;
+const NEARBY_DISTANCE_METERS = 50 * METERS_PER_MILE;
+// On a shorter screen, a third row would leave no map to press.
+const MIN_HEIGHT_FOR_THREE_ZONES = 750;
 
 export function LocationSearchPanel({
   origin,
@@ -33,6 +37,7 @@ export function LocationSearchPanel({
 }: LocationSearchPanelProps) {
   const styles = useStyles();
   const { text, setText, searchText } = useSearchText();
+  const nearbyZoneCount = useWindowDimensions().height < MIN_HEIGHT_FOR_THREE_ZONES ? 2 : 3;
   const parsedText = parseCoordinates(text);
   const searchQuery = usePlaceSearch(searchText, origin, parsedText.kind === 'text');
   const { landingZones = [], hospitals = [], addresses = [] } = searchQuery.data ?? {};
@@ -65,13 +70,16 @@ export function LocationSearchPanel({
       );
     }
     if (text === '' || searchText === '') {
-      const hasNearbyZones = showsNearbyZones && landingZones.length > 0;
+      const nearbyZones = landingZones
+        .filter((zone) => getDistanceMeters(origin, zone) <= NEARBY_DISTANCE_METERS)
+        .slice(0, nearbyZoneCount);
+      const hasNearbyZones = showsNearbyZones && nearbyZones.length > 0;
       return (
         hasNearbyZones && (
           <PlaceResults
             title="Nearby Landing Zones"
             icon="landing_zone"
-            locations={landingZones.slice(0, NEARBY_ZONE_COUNT)}
+            locations={nearbyZones}
             {...groupProps}
           />
         )

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { IconButton } from '@/components/ui/IconButton';
+import { useConnectionStatus } from '@/hooks/useConnection';
 import { RADII, SPACING } from '@/theme';
 
 interface MapFrameProps {
@@ -24,9 +25,11 @@ export function MapFrame({
   action,
   areButtonsHidden,
 }: MapFrameProps) {
+  const isBannerShown = useConnectionStatus() === 'offline';
   return (
     <>
-      <View style={styles.map}>{map}</View>
+      {' '}
+      <View style={[styles.map, isBannerShown && styles.mapUnderBanner]}>{map}</View>
       <View style={styles.controls}>
         {panel}
         {!areButtonsHidden && (
@@ -47,7 +50,8 @@ export function MapFrame({
 
 const styles = StyleSheet.create({
   // The map extends beneath the header's rounded corners and the connection banner.
-  map: { position: 'absolute', top: -RADII.header * 4, right: 0, bottom: 0, left: 0 },
+  map: { position: 'absolute', top: -RADII.header, right: 0, bottom: 0, left: 0 },
+  mapUnderBanner: { top: -RADII.header * 4 },
   controls: {
     flex: 1,
     gap: SPACING.md,

@@ -20,6 +20,7 @@ interface PinPickerProps {
   onPinChange: (pin: Pin) => void;
   confirmLabel: string;
   onConfirm: (pin: Pin) => void;
+  suggestsLandingZones?: boolean;
   /** Fields shown between the pin's coordinates and the confirm button. */
   children?: ReactNode;
 }
@@ -31,6 +32,7 @@ export function PinPicker({
   onPinChange,
   confirmLabel,
   onConfirm,
+  suggestsLandingZones = false,
   children,
 }: PinPickerProps) {
   const { MapView } = useAdapters();
@@ -108,7 +110,7 @@ export function PinPicker({
         panel={
           <LocationSearchPanel
             origin={origin}
-            showsNearbyZones={!pin || isTypingSearch}
+            showsNearbyZones={suggestsLandingZones && (!pin || isTypingSearch)}
             onFocusChange={setIsSearchFocused}
             onSelect={(selectedPin) => setPin(selectedPin, selectedPin)}
           />

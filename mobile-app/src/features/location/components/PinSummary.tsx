@@ -12,7 +12,7 @@ export function PinSummary({ pin }: { pin: Pin | null }) {
       <ListRow
         leading={<IconTile icon="location-outline" tone="neutral" />}
         title="No pin yet"
-        subtitle="Search, use your location, or press and hold the map"
+        subtitle="Search, or press and hold the map"
       />
     );
   }

@@ -15,7 +15,7 @@ import { playErrorHaptic } from '@/utils/haptics';
 import { useMessageQueue } from '../hooks/useMessageQueue';
 
 const COUNTER_THRESHOLD = 900;
-const PLACEHOLDERS = { transport: 'Message the transport team', team: 'Message my team only' };
+const PLACEHOLDERS = { transport: 'Message transport team', team: 'Message my team only' };
 
 /** Each thread keeps its own text, so words typed for one cannot be sent to the other. */
 export function MessageComposer({ thread }: { thread: ThreadReference }) {

@@ -1,4 +1,5 @@
 import { getIncidentStateLabel, isTurnedDown, type MessageThread } from '@liftline/domain';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice } from '@/components/feedback/Notice';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -19,6 +20,7 @@ import { THREAD_LABELS } from '../messageCache';
 export function IncidentMessagesScreen({ navigation, route }: ScreenProps<'IncidentMessages'>) {
   const { incidentId, thread } = route.params;
   const { organization } = useSession();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const incidentQuery = useIncident(incidentId);
   const otherUnreadCount = useUnreadCount({
     incidentId,
@@ -44,16 +46,19 @@ export function IncidentMessagesScreen({ navigation, route }: ScreenProps<'Incid
       isDanger={isTurnedDown(incident)}
       onBack={() => navigation.goBack()}
     >
-      <SegmentedControl
-        isOnHeader
-        label="Thread"
-        options={[
-          { value: 'transport', label: formatThreadLabel('transport') },
-          { value: 'team', label: formatThreadLabel('team'), icon: 'lock-closed' },
-        ]}
-        value={thread}
-        onChange={(nextThread) => navigation.setParams({ thread: nextThread })}
-      />
+      {/* With the keyboard open, a small phone needs this row's height for the messages. */}
+      {!isKeyboardVisible && (
+        <SegmentedControl
+          isOnHeader
+          label="Thread"
+          options={[
+            { value: 'transport', label: formatThreadLabel('transport') },
+            { value: 'team', label: formatThreadLabel('team'), icon: 'lock-closed' },
+          ]}
+          value={thread}
+          onChange={(nextThread) => navigation.setParams({ thread: nextThread })}
+        />
+      )}
       <AppText variant="secondary" color="onSolid" align="center" numberOfLines={2}>
         {thread === 'team'
           ? `Visible only to ${organization.name}`

@@ -34,6 +34,7 @@ function SceneLocation({ header, nextLabel, onNext }: LocationStepProps) {
       onPinChange={movePin}
       confirmLabel={nextLabel}
       onConfirm={onNext}
+      suggestsLandingZones
     >
       {pin && (
         <FormTextField

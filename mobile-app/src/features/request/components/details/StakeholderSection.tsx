@@ -13,15 +13,17 @@ import { SEARCH_DELAY_MS } from '@/hooks/useSearchText';
 import { useRequestFormContext } from '../../hooks/useRequestForm';
 import { RecentValueChips } from './RecentValueChips';
 
-/** Offers the saved hospitals that match the typed facility, nearest to the scene first. */
+/** Offers the saved hospitals that match the typed facility, or else the nearest to the scene. */
 function HospitalChips() {
   const { control, setValue } = useRequestFormContext();
   const basePosition = useBasePosition();
   const [pin, facility] = useWatch({ control, name: ['pin', 'stakeholder.receivingFacility'] });
   const [searchText] = useDebounce(facility.trim(), SEARCH_DELAY_MS);
-  const hospitals = usePlaceSearch(searchText, pin ?? basePosition).data?.hospitals ?? [];
+  const matchingHospitals = usePlaceSearch(searchText, pin ?? basePosition).data?.hospitals ?? [];
+  const nearestHospitals = usePlaceSearch('', pin ?? basePosition).data?.hospitals ?? [];
+  const hospitals = matchingHospitals.length > 0 ? matchingHospitals : nearestHospitals;
 
-  if (hospitals.length === 0 || hospitals.some(({ name }) => name === facility)) {
+  if (hospitals.length === 0) {
     return null;
   }
   return (
@@ -30,6 +32,8 @@ function HospitalChips() {
         <Chip
           key={id}
           icon="hospital"
+          role="radio"
+          isSelected={name === facility}
           label={name}
           onPress={() =>
             setValue('stakeholder.receivingFacility', name, {

@@ -1,4 +1,4 @@
-import { useFormState } from 'react-hook-form';
+import { get, useFormState } from 'react-hook-form';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { RequestValues } from '@/store/draftStore';
@@ -23,9 +23,9 @@ const FIELD_LABELS: Record<string, string | undefined> = {
 export function SubmitDetailsButton({ label, isLoading, onSubmit }: SubmitDetailsButtonProps) {
   const { control, handleSubmit } = useRequestFormContext();
   const { errors } = useFormState({ control });
-  const invalidLabels = Object.entries(errors).flatMap(([section, fields]) =>
-    Object.keys(fields).flatMap((field) => FIELD_LABELS[`${section}.${field}`] ?? []),
-  );
+  const invalidLabels = Object.keys(FIELD_LABELS)
+    .filter((path) => get(errors, path) !== undefined)
+    .map((path) => FIELD_LABELS[path]);
 
   return (
     <>
