@@ -22,5 +22,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.test.ts', timeout: 600_000, workers: 1 },
   ],
 });

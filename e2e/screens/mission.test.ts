@@ -33,8 +33,8 @@ test('comm center', async ({ openPhone, server }) => {
 test('mission tools', async ({ openPhone }) => {
   const page = await openPhone(EMAILS.specialist);
   await tapButton(page, EN_ROUTE_CARD);
-  await tapButton(page, 'Mark On scene');
-  await inspectScreen(page, 'incident-advance-dialog', 'Mark On scene?');
+  await tapButton(page, 'Mark on scene');
+  await inspectScreen(page, 'incident-advance-dialog', 'Mark on scene?');
   await answerDialog(page, 'Go back');
   await findButton(page, /Abort mission/).scrollIntoViewIfNeeded();
   await inspectScreen(page, 'incident-specialist-tools', 'Abort mission');

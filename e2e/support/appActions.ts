@@ -84,7 +84,7 @@ export async function completeDetailsStep(page: Page): Promise<void> {
 }
 
 export async function advanceStatus(page: Page, statusLabel: string): Promise<void> {
-  await tapButton(page, `Mark ${statusLabel}`);
+  await tapButton(page, `Mark ${statusLabel.toLowerCase()}`);
   await answerDialog(page, 'Confirm');
 }
 

@@ -4,18 +4,16 @@ import { findText } from './appActions';
 
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 
-// The default device is last, so that a tour continues at its size.
-const DEVICES = [
-  { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
-  { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 20 } },
+// The default viewport is last, so that a tour continues at its size.
+const VIEWPORTS = [
+  { width: 320, height: 693 },
+  { width: 390, height: 844 },
 ];
 
 const LAYOUT_DELAY_MS = 350;
 
 async function saveScreenshots(page: Page, name: string): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
-  for (const { viewport, insets } of DEVICES) {
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
