@@ -15,7 +15,9 @@ let currentPlayer: AudioPlayer | undefined;
 export async function playTone(type: AlertType): Promise<void> {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   currentPlayer?.pause();
+  // remove() only unregisters the player; release() frees its native resources.
   currentPlayer?.remove();
+  currentPlayer?.release();
   currentPlayer = createAudioPlayer(TONE_ASSETS[type]);
   currentPlayer.play();
 }

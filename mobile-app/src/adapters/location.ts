@@ -18,7 +18,8 @@ export const deviceLocation: LocationAdapter = {
 
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: 5000, distanceInterval: 0 },
+      // iOS ignores timeInterval and reports about once a second, so callers throttle.
+      { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 },
       (location) => listener(convertPosition(location)),
     );
     return () => subscription.remove();

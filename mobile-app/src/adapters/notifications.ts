@@ -1,4 +1,4 @@
-import { ALERT_TONES, ALERT_TYPES, alertSchema } from '@liftline/domain';
+import { ALERT_TONES, ALERT_TYPES, alertSchema, type Alert } from '@liftline/domain';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { NotificationAdapter, NotificationPermission } from './types';
@@ -19,26 +19,46 @@ async function createAndroidChannels(): Promise<void> {
 }
 
 function convertPermission({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) {
-    return 'granted';
+    // On Android, `granted` covers the permission, and `status` also the app's notification switch.
+    return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
   }
+  // Android reports the status "denied" before the first request, so `canAskAgain` decides.
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-export function createNotificationAdapter(): NotificationAdapter {
-  // Without a handler, a notification raised in the foreground is not shown.
+function parseAlert(notification: Notifications.Notification | undefined): Alert | undefined {
+  return alertSchema.safeParse(notification?.request.content.data).data;
+}
+
+/** Without a handler, a notification that arrives in the foreground is not shown. */
+function setForegroundHandler(): void {
+  // With a push relay, an alert arrives twice: over the socket and as a remote notification.
+  const presentedAlertIds = new Set<string>();
+
   Notifications.setNotificationHandler({
-    handleNotification: () =>
-      Promise.resolve({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
+    handleNotification(notification) {
+      const alert = parseAlert(notification);
+      const isNew = !alert || !presentedAlertIds.has(alert.id);
+      if (alert) {
+        presentedAlertIds.add(alert.id);
+      }
+      return Promise.resolve({
+        shouldShowBanner: isNew,
+        shouldShowList: isNew,
+        shouldPlaySound: isNew,
         shouldSetBadge: false,
-      }),
+      });
+    },
   });
+}
+
+export function createNotificationAdapter(): NotificationAdapter {
+  setForegroundHandler();
   const channelCreation = createAndroidChannels();
 
   return {
@@ -63,14 +83,16 @@ export function createNotificationAdapter(): NotificationAdapter {
 
     async presentAlert(alert) {
       const { channelId, soundFile } = ALERT_TONES[alert.type];
+      const { incidentId, ...alertWithoutIncidentId } = alert;
       await channelCreation;
       await Notifications.scheduleNotificationAsync({
         // A repeated alert replaces the earlier notification instead of stacking on it.
-        identifier: [alert.type, alert.incidentId, alert.thread].join(':'),
+        identifier: [alert.type, incidentId, alert.thread].join(':'),
         content: {
           title: alert.title,
           body: alert.body,
-          data: alert,
+          // iOS stores `data` as a property list, which has no null.
+          data: incidentId ? alert : alertWithoutIncidentId,
           sound: soundFile,
           interruptionLevel: alert.type === 'message' ? 'active' : 'timeSensitive',
         },
@@ -80,7 +102,7 @@ export function createNotificationAdapter(): NotificationAdapter {
 
     addTapListener(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null) {
-        const alert = alertSchema.safeParse(response?.notification.request.content.data).data;
+        const alert = parseAlert(response?.notification);
         // The last response is replayed to every later reader until it is cleared.
         Notifications.clearLastNotificationResponse();
         if (alert) {

@@ -24,6 +24,7 @@ export interface MapMarker {
 export interface MapProps {
   /** The camera frames these points, and moves when their values change. */
   focus: Coordinates[];
+  /** At most one marker of each kind. */
   markers: MapMarker[];
   route?: Coordinates[];
   isSatellite?: boolean;

@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE, type ErrorResponse, type Page } from '@liftline/domain';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -11,11 +11,15 @@ interface HttpClientOptions {
 }
 
 function convertToApiError(error: unknown): ApiError {
+  // Only the timeout cancels a request.
+  if (isCancel(error)) {
+    return new ApiError('TIMEOUT');
+  }
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) {
     throw error;
   }
   if (!error.response) {
-    return new ApiError(error.code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR');
+    return new ApiError('NETWORK_ERROR');
   }
   // A response without the API's error body comes from a proxy or a captive portal.
   const details = error.response.data?.error;
@@ -25,24 +29,32 @@ function convertToApiError(error: unknown): ApiError {
 export function createHttpClient({ apiUrl, getToken, onError }: HttpClientOptions) {
   const instance = axios.create({
     baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     // Strict parsing keeps a captive portal's HTML page from passing as a successful response.
     responseType: 'json',
-    transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
+    transitional: { silentJSONParsing: false },
   });
 
-  async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function request<Body>({
+    timeout = REQUEST_TIMEOUT_MS,
+    ...config
+  }: AxiosRequestConfig): Promise<Body> {
+    // The native timeout is reported as a network error on Android, and limits only idle time on iOS.
+    const abortController = new AbortController();
+    const timeoutTimer = setTimeout(() => abortController.abort(), timeout);
     try {
       const authorization = getToken && { Authorization: `Bearer ${getToken()}` };
       const response = await instance.request<Body>({
         ...config,
         headers: { ...config.headers, ...authorization },
+        signal: abortController.signal,
       });
       return response.data;
     } catch (error) {
       const apiError = convertToApiError(error);
       onError?.(apiError);
       throw apiError;
+    } finally {
+      clearTimeout(timeoutTimer);
     }
   }
 

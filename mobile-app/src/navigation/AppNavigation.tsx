@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import { useStore } from 'zustand';
 import { useAppScope } from '@/providers/appScope';
 import { UserProviders } from '@/providers/UserProviders';
@@ -27,7 +28,7 @@ export function AppNavigation() {
   }
   // The key discards the navigation state and the user scope when the user changes.
   return (
-    <NavigationContainer key={session?.user.id} theme={theme}>
+    <NavigationContainer key={session?.user.id} theme={theme} onReady={SplashScreen.hide}>
       {session ? (
         <UserProviders session={session}>
           <SignedInStack />

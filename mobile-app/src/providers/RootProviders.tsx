@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +17,9 @@ interface RootProvidersProps {
   adapters: Adapters;
   children: ReactNode;
 }
+
+// AppNavigation hides the splash screen once the stored session has selected the first screen.
+void SplashScreen.preventAutoHideAsync();
 
 export function RootProviders({ apiUrl, adapters, children }: RootProvidersProps) {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import type { CrashReporter } from '@/adapters/types';
 import { Column } from '@/components/layout/Flex';
@@ -17,6 +18,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
   }
 
   componentDidCatch(error: Error) {
+    // After a crash during startup, the splash screen still covers the message.
+    SplashScreen.hide();
     this.props.crashReporter.recordError(error);
   }
 

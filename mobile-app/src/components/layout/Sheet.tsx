@@ -6,8 +6,8 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IsInsideSheetContext } from '@/components/ui/BaseInput';
@@ -50,6 +50,15 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
+/** Keeps VoiceOver from reading the screen behind the sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, containerStyles.container]}>
+      {children}
+    </View>
+  );
+}
+
 /** A bottom sheet that is open for as long as it is rendered. */
 export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, children }: SheetProps) {
   const styles = useStyles();
@@ -57,6 +66,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
   const isScreenFocused = useIsFocused();
   const confirmDiscard = useDiscardConfirmation();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
 
   // A sheet is drawn above every screen, so it closes when an alert opens another one.
   useEffect(() => {
@@ -67,6 +77,23 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
       sheetRef.current?.dismiss();
     }
   }, [isScreenFocused]);
+
+  // The library's own cleanup leaves a sheet on screen if its opening animation has not begun.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      sheet?.dismiss();
+    };
+  }, []);
+
+  // After an unmount, onDismiss follows the animation, when the parent may show another sheet.
+  function handleDismiss() {
+    if (isMountedRef.current) {
+      onClose();
+    }
+  }
 
   async function closeSheet() {
     if (!hasUnsavedInput || (await confirmDiscard())) {
@@ -79,12 +106,13 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
   return (
     <BottomSheetModal
       ref={sheetRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       topInset={insets.top + SPACING.sm}
       enablePanDownToClose={!hasUnsavedInput}
       // Dragging the content would take the gesture from a picker wheel.
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={hasUnsavedInput ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -125,6 +153,8 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
     </BottomSheetModal>
   );
 }
+
+const containerStyles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
 
 const useStyles = createThemedStyles((colors) => ({
   background: {

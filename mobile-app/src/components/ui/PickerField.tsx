@@ -40,7 +40,13 @@ export function PickerField({ options, value = '', onChange, ...fieldProps }: Pi
       style={!isWheel && fieldStyles.input}
     >
       {(selectedOption ? options : [EMPTY_OPTION, ...options]).map((option) => (
-        <Picker.Item key={option.value} value={option.value} label={option.label} />
+        <Picker.Item
+          key={option.value}
+          value={option.value}
+          label={option.label}
+          // Android would color the dropdown by the system's theme, not the app's.
+          style={{ color: colors.text, backgroundColor: colors.inputFill }}
+        />
       ))}
     </Picker>
   );
