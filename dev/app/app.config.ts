@@ -1,8 +1,16 @@
 // Lets Expo's config loader import the app's TypeScript config.
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
-import appConfig from '../../mobile-app/app.config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { createBaseConfig } from '../../mobile-app/app.config';
 
-const config: ExpoConfig = { ...appConfig, platforms: ['ios', 'android', 'web'] };
-
-export default config;
+export default function createDevelopmentConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  return {
+    ...createBaseConfig({
+      projectRoot,
+      assetDirectory: '../../mobile-app/assets',
+      appIdSuffix: '.dev',
+    }),
+    name: 'Liftline Dev',
+    platforms: ['ios', 'android', 'web'],
+  };
+}
