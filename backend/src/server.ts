@@ -1,13 +1,16 @@
-import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { once } from 'es-toolkit';
 import { createApp } from './app';
 import { createLogger } from './config/logger';
 import type { ServerSettings } from './config/settings';
-import { openDatabase } from './db/openDatabase';
+import { CONNECTION_TIMEOUT_MS } from './db/connection';
+import { trackDatabaseSockets } from './db/databaseSockets';
+import { openServerDatabase } from './db/openDatabase';
 import type { Mailer } from './gateways/mailer';
 import type { PushGateway, PushGatewayDependencies } from './gateways/pushGateway';
 import { startJobs } from './jobs/startJobs';
+import { trackBackgroundWork } from './lifecycle/backgroundWork';
+import { listenOnPort, trackHttpConnections } from './lifecycle/httpConnections';
 import { startRealtime } from './realtime/startRealtime';
 import type { ServiceContext } from './services/context';
 
@@ -20,6 +23,7 @@ export interface ApiServerOptions {
 export interface ApiServer {
   httpServer: Server;
   port: number;
+  /** Closes the sockets, and waits for the calls, alerts and emails in progress. */
   stop: () => Promise<void>;
 }
 
@@ -29,23 +33,40 @@ export async function startApiServer({
   createPushGateway,
 }: ApiServerOptions): Promise<ApiServer> {
   const logger = createLogger(settings.LOG_LEVEL);
-  const database = await openDatabase(settings.DATABASE_URL);
-  const pushGateway = createPushGateway({ database, settings });
-  const context: ServiceContext = { settings, logger, database, mailer, pushGateway };
+  const databaseSockets = trackDatabaseSockets();
+  const database = await openServerDatabase(settings.DATABASE_URL, databaseSockets);
+  const { trackGateway, waitUntilIdle } = trackBackgroundWork(database);
+  const context: ServiceContext = {
+    settings,
+    logger,
+    database,
+    mailer: trackGateway(mailer),
+    pushGateway: trackGateway(createPushGateway({ database, settings })),
+  };
 
   const httpServer = createServer(createApp(context));
-  const realtime = await startRealtime(httpServer, context);
-  await once(httpServer.listen(settings.PORT), 'listening');
-  const { port } = httpServer.address() as AddressInfo;
-  logger.info('Server is listening', { port });
-
+  const stopHttpServer = trackHttpConnections(httpServer);
+  const realtime = await startRealtime(httpServer, context, databaseSockets);
   const stopJobs = startJobs(context);
 
-  async function stop() {
+  const stop = once(async () => {
+    logger.info('Server is stopping');
     await stopJobs();
-    await realtime.close();
-    await database.destroy();
-  }
+    realtime.closeSockets();
+    await stopHttpServer();
+    await waitUntilIdle();
+    // An unresponsive database never confirms that a connection has ended.
+    const timeoutTimer = setTimeout(databaseSockets.destroySockets, CONNECTION_TIMEOUT_MS);
+    await Promise.all([realtime.stopListener(), database.destroy()]);
+    clearTimeout(timeoutTimer);
+  });
 
-  return { httpServer, port, stop };
+  try {
+    const port = await listenOnPort(httpServer, settings.PORT);
+    logger.info('Server is listening', { port });
+    return { httpServer, port, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

@@ -1,5 +1,5 @@
 import { camelCase, isPlainObject, mapKeys, memoize, snakeCase } from 'es-toolkit';
-import knex, { type Knex } from 'knex';
+import knex, { type Knex, type KnexPool } from 'knex';
 import pg from 'pg';
 
 export const CONNECTION_TIMEOUT_MS = 3000;
@@ -24,19 +24,29 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
  * Creates a connection pool whose rows have the API's form: camelCase keys, ISO 8601 timestamps
  * and numeric counts. The query builder takes camelCase identifiers; raw SQL uses snake_case.
  */
-export function createConnectionPool(databaseUrl: string): Knex {
+export function createConnectionPool(
+  databaseUrl: string,
+  connectionOptions: Knex.PgConnectionConfig = {},
+): Knex {
   return knex({
     client: 'pg',
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      ...connectionOptions,
     },
     pool: { min: 0, max: 10 },
-    acquireConnectionTimeout: 10_000,
+    // Well below the app's 15 s request timeout.
+    acquireConnectionTimeout: 8000,
     wrapIdentifier: (identifier, quote) =>
       quote(identifier === '*' ? identifier : convertToSnakeCase(identifier)),
     postProcessResponse: convertResultKeys,
     // Knex warns about connection failures that it also throws; callers log those.
     log: { warn: () => undefined },
   });
+}
+
+export function hasPendingQueries(database: Knex): boolean {
+  const { pool } = database.client as { pool: KnexPool };
+  return pool.numUsed() + pool.numPendingAcquires() > 0;
 }

@@ -2,7 +2,10 @@ import type { Knex } from 'knex';
 import { StartupError } from '../errors';
 import { loadBundledAddresses } from './bundledAddresses/loadBundledAddresses';
 import { createConnectionPool } from './connection';
+import type { DatabaseSockets } from './databaseSockets';
 import { migrateDatabase } from './migrate';
+
+export const IDLE_TRANSACTION_TIMEOUT_MS = 6000;
 
 /** Throws a one-line `StartupError` that names `DATABASE_URL` if PostgreSQL does not answer. */
 export async function verifyConnection(database: Knex): Promise<void> {
@@ -24,4 +27,21 @@ export async function openDatabase(databaseUrl: string): Promise<Knex> {
   await migrateDatabase(database);
   await loadBundledAddresses(database);
   return database;
+}
+
+/**
+ * Like `openDatabase`, but returns the pool for API calls. Its timeouts apply neither to migrations
+ * nor to operator commands.
+ */
+export async function openServerDatabase(
+  databaseUrl: string,
+  { createSocket }: DatabaseSockets,
+): Promise<Knex> {
+  const migrationPool = await openDatabase(databaseUrl);
+  await migrationPool.destroy();
+  return createConnectionPool(databaseUrl, {
+    stream: createSocket,
+    // Releases the locks of a transaction whose server process has become unreachable.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
 }

@@ -17,16 +17,23 @@ const JOBS = [
 
 /** Returns the function that stops the jobs. */
 export function startJobs(context: ServiceContext): () => Promise<void> {
-  const tasks = JOBS.map(({ name, cronExpression, runJob }) =>
-    schedule(
-      cronExpression,
-      () =>
-        runJob(context).catch((error: unknown) =>
-          context.logger.error('Job failed', { job: name, ...describeError(error) }),
-        ),
-      { suppressMissedWarning: true },
-    ),
-  );
+  const tasks = JOBS.map(({ name, cronExpression, runJob }) => {
+    // Overlapping runs of a blocked job would each hold a connection of the pool.
+    let isRunning = false;
+
+    async function runUnlessRunning() {
+      if (isRunning) {
+        return;
+      }
+      isRunning = true;
+      await runJob(context).catch((error: unknown) =>
+        context.logger.error('Job failed', { job: name, ...describeError(error) }),
+      );
+      isRunning = false;
+    }
+
+    return schedule(cronExpression, runUnlessRunning, { suppressMissedWarning: true });
+  });
 
   return async () => {
     for (const task of tasks) {

@@ -1,6 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import { authenticateToken } from '../services/auth/authenticateToken';
-import { limitUserCalls } from './limitUserCalls';
+import { limitUserCalls } from './limitCalls';
 import { getServiceContext } from './requestContext';
 
 export function readBearerToken(request: Request): string {

@@ -30,11 +30,16 @@ async function recheckBatch(database: Knex, sockets: ClientSocket[]): Promise<vo
 }
 
 /** Reloads each socket's actor, and disconnects those whose session ended or user is disabled. */
+export async function reloadSessions(database: Knex, sockets: ClientSocket[]): Promise<void> {
+  for (const batch of chunk(sockets, RECHECK_BATCH_SIZE)) {
+    await recheckBatch(database, batch);
+  }
+}
+
+/** Like `reloadSessions`, but also closes `sockets` if their sessions cannot be read. */
 export async function recheckSessions(database: Knex, sockets: ClientSocket[]): Promise<void> {
   try {
-    for (const batch of chunk(sockets, RECHECK_BATCH_SIZE)) {
-      await recheckBatch(database, batch);
-    }
+    await reloadSessions(database, sockets);
   } catch (error) {
     // An unverified socket must not stay. A closed transport makes its client authenticate again.
     sockets.forEach((socket) => socket.conn.close());

@@ -1,15 +1,28 @@
 import type { Server as HttpServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
+import type { ErrorCode } from '@liftline/domain';
+import { throttle } from 'es-toolkit';
 import { Server } from 'socket.io';
 import { describeError } from '../config/logger';
+import type { DatabaseSockets } from '../db/databaseSockets';
+import type { Notification } from '../repositories/notifications';
 import type { ServiceContext } from '../services/context';
 import { authenticateSocket } from './authenticateSocket';
 import { handleConnection } from './handleConnection';
+import { startListenerOutage, SYNC_INTERVAL_MS } from './listenerOutage';
 import { startNotificationListener } from './notificationListener';
 import { relayNotification } from './relayNotification';
-import { recheckSessions } from './socketSessions';
-import type { SocketServer } from './socketTypes';
+import { reloadSessions } from './socketSessions';
+import type { ClientSocket, SocketServer } from './socketTypes';
 
-export async function startRealtime(httpServer: HttpServer, context: ServiceContext) {
+// Several heartbeat intervals of the listener.
+const OUTAGE_DETECTION_DELAY_MS = 1000;
+
+export async function startRealtime(
+  httpServer: HttpServer,
+  context: ServiceContext,
+  databaseSockets: DatabaseSockets,
+) {
   const { database, logger, settings } = context;
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
@@ -18,42 +31,82 @@ export async function startRealtime(httpServer: HttpServer, context: ServiceCont
     pingInterval: 10_000,
     pingTimeout: 8000,
   });
+  const requestSync = throttle(() => io.emit('sync:required'), SYNC_INTERVAL_MS);
+  // Defined while the listener is down.
+  let endOutage: (() => void) | undefined;
+  let outageCount = 0;
+  let isClosed = false;
 
-  function logRecheckFailure(error: unknown) {
-    logger.error('Socket session recheck failed', describeError(error));
+  async function handleNotification(payload: string) {
+    if (isClosed) {
+      return;
+    }
+    try {
+      await relayNotification(context, io, JSON.parse(payload) as Notification);
+    } catch (error) {
+      logger.error('Notification relay failed', describeError(error));
+      // The failed read would have named the recipients, so every app refetches.
+      requestSync();
+    }
   }
 
-  async function resynchronizeSockets() {
-    await recheckSessions(database, [...io.sockets.sockets.values()]);
+  function handleListenerDisconnect(error: unknown) {
+    if (!endOutage) {
+      endOutage = startListenerOutage(io);
+      outageCount += 1;
+      logger.warn('Notification listener lost its connection', describeError(error));
+    }
+  }
+
+  async function handleListenerReconnect() {
+    await reloadSessions(database, [...io.sockets.sockets.values()]);
+    endOutage?.();
+    endOutage = undefined;
     io.emit('sync:required');
+    logger.info('Notification listener reconnected');
+  }
+
+  /** A revocation that was relayed during the handshake found `socket` in no room. */
+  async function recheckNewSocket(socket: ClientSocket) {
+    const previousOutageCount = outageCount;
+    try {
+      await reloadSessions(database, [socket]);
+    } catch (error) {
+      logger.error('Socket session recheck failed', describeError(error));
+      await setTimeout(OUTAGE_DETECTION_DELAY_MS);
+      // An unverified socket stays only through an outage, whose end rechecks every socket.
+      if (outageCount === previousOutageCount) {
+        socket.conn.close();
+      }
+    }
   }
 
   io.use((socket, next) => void authenticateSocket(context, socket, next));
+  io.use((_socket, next) =>
+    next(endOutage ? new Error('SERVICE_UNAVAILABLE' satisfies ErrorCode) : undefined),
+  );
   io.on('connection', (socket) => {
     handleConnection(context, socket);
-    // A revocation that was relayed during the handshake found this socket in no room.
-    recheckSessions(database, [socket]).catch(logRecheckFailure);
+    void recheckNewSocket(socket);
   });
 
   const stopListener = await startNotificationListener({
     databaseUrl: settings.DATABASE_URL,
-    onNotification: (notification) => {
-      relayNotification(context, io, notification).catch((error: unknown) => {
-        logger.error('Notification relay failed', {
-          kind: notification.kind,
-          ...describeError(error),
-        });
-      });
-    },
-    onReconnect: () => void resynchronizeSockets().catch(logRecheckFailure),
-    onError: (error) =>
-      logger.warn('Notification listener lost its connection', describeError(error)),
+    databaseSockets,
+    onNotification: (payload) => void handleNotification(payload),
+    onDisconnect: handleListenerDisconnect,
+    onReconnect: handleListenerReconnect,
   });
 
   return {
-    /** Disconnects every socket and closes `httpServer`, waiting for calls in progress. */
-    async close() {
-      await io.close();
+    /** Also ends the relay. The listener's heartbeat continues for the calls in progress. */
+    closeSockets() {
+      isClosed = true;
+      io.engine.close();
+    },
+    async stopListener() {
+      endOutage?.();
+      requestSync.cancel();
       await stopListener();
     },
   };
