@@ -64,5 +64,5 @@ export async function startBuiltServer(environment: NodeJS.ProcessEnv) {
     return exitCode;
   }
 
-  return { url: `http://127.0.0.1:${port}`, logLines, stop };
+  return { url: `http://127.0.0.1:${port}`, logLines, stderr, stop };
 }
