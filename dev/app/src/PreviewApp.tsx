@@ -9,6 +9,13 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// A browser rejects play() when the next tone interrupts it, and expo-audio does not handle that.
+addEventListener('unhandledrejection', (event) => {
+  if (event.reason instanceof DOMException && event.reason.message.includes('play()')) {
+    event.preventDefault();
+  }
+});
+
 // Browser tests run one server per test, and name its port in the page's address.
 const apiPort =
   new URLSearchParams(location.search).get('apiPort') ?? process.env.EXPO_PUBLIC_API_PORT;

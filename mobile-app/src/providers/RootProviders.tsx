@@ -30,6 +30,7 @@ export function RootProviders({ apiUrl, adapters, children }: RootProvidersProps
     // "Online" means that the Liftline server answers. By default NetInfo probes a Google address.
     NetInfo.configure({
       reachabilityUrl: `${appScope.apiUrl}/health`,
+      reachabilityTest: (response) => Promise.resolve(response.status === 204),
       useNativeReachability: false,
     });
     void appScope.sessionStore.getState().restoreSession();

@@ -28,10 +28,7 @@ export const fakeNotifications: NotificationAdapter = {
 
   async presentAlert(alert) {
     useNotificationTray.setState({ alert });
-    // A browser plays no sound before the first click on the page.
-    if (navigator.userActivation.hasBeenActive) {
-      await playTone(alert.type);
-    }
+    await playTone(alert.type);
   },
 
   addTapListener(tapListener) {

@@ -56,6 +56,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.xxxl}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         contentContainerStyle={[
           styles.content,
           !footer && { paddingBottom: insets.bottom + SPACING.lg },
