@@ -1,4 +1,4 @@
-import { selectIncident } from '../repositories/incidents/incidentDetails';
+import { selectCommittedIncident } from '../repositories/incidents/incidentDetails';
 import { selectMessagesByIds } from '../repositories/messages';
 import type { Notification } from '../repositories/notifications';
 import { getOnlyRow } from '../repositories/rows';
@@ -28,7 +28,8 @@ export async function relayNotification(
       io.to(getOrganizationRoom(notification.orgId)).emit('fleet:changed');
       break;
     case 'incident': {
-      const incident = await selectIncident(database, notification.incidentId);
+      const { incidentId, version } = notification;
+      const incident = await selectCommittedIncident(database, incidentId, version);
       const rooms = [incident.requestingOrgId, incident.transportOrgId].map(getOrganizationRoom);
       io.to(rooms).emit(notification.eventName, incident);
       break;

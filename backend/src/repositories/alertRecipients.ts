@@ -1,6 +1,7 @@
 import type { Principal, PushToken } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { acquireAdvisoryLock } from '../db/locks';
+import { prepareQuery } from '../db/preparedStatements';
 
 export interface AlertRecipient extends Principal {
   id: string;
@@ -9,12 +10,14 @@ export interface AlertRecipient extends Principal {
 
 /** The users of `orgIds` who can sign in. */
 export function selectAlertRecipients(database: Knex, orgIds: string[]): Promise<AlertRecipient[]> {
-  return database('users')
-    .join('organizations', 'organizations.id', 'orgId')
-    .whereIn('orgId', orgIds)
-    .where({ active: true })
-    .whereNotNull('passwordHash')
-    .select<AlertRecipient[]>('users.id', 'orgId', 'role', 'kind as orgKind');
+  return prepareQuery(
+    database('users')
+      .join('organizations', 'organizations.id', 'orgId')
+      .whereIn('orgId', orgIds)
+      .where({ active: true })
+      .whereNotNull('passwordHash')
+      .select<AlertRecipient[]>('users.id', 'orgId', 'role', 'kind as orgKind'),
+  );
 }
 
 export function selectPushTokens(

@@ -1,5 +1,6 @@
 import type { AircraftPositionEvent, Alert, IncidentEventName } from '@liftline/domain';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../db/preparedStatements';
 
 export const NOTIFICATION_CHANNEL = 'liftline';
 
@@ -8,17 +9,39 @@ export type Notification =
   | { kind: 'message'; messageId: string; orgIds: string[] }
   | { kind: 'position'; position: AircraftPositionEvent }
   | { kind: 'fleet'; orgId: string }
-  | { kind: 'incident'; eventName: IncidentEventName; incidentId: string }
+  | { kind: 'incident'; eventName: IncidentEventName; incidentId: string; version: number }
   | { kind: 'sessionsRevoked'; userId: string }
   | { kind: 'userChanged'; userId: string }
   | { kind: 'organizationChanged'; orgId: string }
   | { kind: 'alert'; userId: string; alert: Alert };
+
+function buildNotifyQuery(database: Knex, notifications: Notification[]) {
+  const payloads = notifications.map((notification) => JSON.stringify(notification));
+  return database.select(
+    database.raw('pg_notify(?, unnest(?::text[]))', [NOTIFICATION_CHANNEL, payloads]),
+  );
+}
 
 /** Inside a transaction, every server process receives the notification after the commit. */
 export async function publishNotification(
   database: Knex,
   ...notifications: Notification[]
 ): Promise<void> {
-  const payloads = notifications.map((notification) => JSON.stringify(notification));
-  await database.raw('select pg_notify(?, unnest(?::text[]))', [NOTIFICATION_CHANNEL, payloads]);
+  await prepareQuery(buildNotifyQuery(database, notifications));
+}
+
+/**
+ * Runs `writes` and publishes `notification` in one round trip. The writes become the parts of one
+ * statement, so they run in no defined order and do not see each other's rows.
+ */
+export async function writeAndPublish(
+  database: Knex,
+  writes: Knex.QueryBuilder[],
+  notification: Notification,
+): Promise<void> {
+  const query = buildNotifyQuery(database, [notification]);
+  for (const [index, write] of writes.entries()) {
+    query.with(`write${index}`, write);
+  }
+  await prepareQuery(query);
 }

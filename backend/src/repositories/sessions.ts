@@ -1,5 +1,6 @@
 import type { Principal } from '@liftline/domain';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../db/preparedStatements';
 import { getOnlyRow } from './rows';
 
 /** The signed-in user of a call or a socket, as currently stored. */
@@ -43,13 +44,15 @@ export async function insertSession(database: Knex, userId: string): Promise<str
 }
 
 export async function findActor(database: Knex, sessionId: string): Promise<Actor | undefined> {
-  const [actor] = await buildActorQuery(database).where('sessions.id', sessionId);
+  const [actor] = await prepareQuery(buildActorQuery(database).where('sessions.id', sessionId));
   return actor;
 }
 
 /** An expired or revoked session has no row in the result. */
 export async function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
-  return await buildActorQuery(database).whereIn('sessions.id', sessionIds);
+  return await prepareQuery(
+    buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]),
+  );
 }
 
 export async function extendSession(database: Knex, sessionId: string): Promise<void> {

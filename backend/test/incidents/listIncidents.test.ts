@@ -39,6 +39,16 @@ it('limits recent to the last 30 days', async () => {
   ]);
 });
 
+it('filters by an open status', async () => {
+  const parties = await createLinkedOrganizations();
+  await createTestIncident(parties.dispatcher);
+  const acceptedIncident = await createIncidentInStatus(parties, 'accepted');
+
+  const ids = await listIncidentIds(parties.dispatcher, { scope: 'recent', status: 'accepted' });
+
+  expect(ids).toEqual([acceptedIncident.id]);
+});
+
 it('filters by status', async () => {
   const parties = await createLinkedOrganizations();
   const closedIncident = await createIncidentInStatus(parties, 'closed');

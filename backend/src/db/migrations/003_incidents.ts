@@ -51,8 +51,13 @@ export const CREATE_INCIDENTS = `
     where previous_incident_id is not null;
   create index on incidents (requesting_org_id) where closed_at is null;
   create index on incidents (transport_org_id) where closed_at is null;
-  create index on incidents (requesting_org_id, coalesce(closed_at, created_at), id);
-  create index on incidents (transport_org_id, coalesce(closed_at, created_at), id);
+  -- A search by number is an index-only scan. That needs vacuumed rows, and by default a vacuum
+  -- waits until a fifth of the whole history has changed.
+  create index on incidents (requesting_org_id, coalesce(closed_at, created_at), id)
+    include (number, closed_at, created_at);
+  create index on incidents (transport_org_id, coalesce(closed_at, created_at), id)
+    include (number, closed_at, created_at);
+  alter table incidents set (autovacuum_vacuum_scale_factor = 0.02);
 
   create table incident_events (
     id uuid not null default gen_random_uuid(),

@@ -1,5 +1,6 @@
 import type { AcknowledgementCause, PendingAcknowledgement } from '@liftline/domain';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../../db/preparedStatements';
 
 interface PendingAcknowledgementRow extends PendingAcknowledgement {
   incidentId: string;
@@ -7,12 +8,12 @@ interface PendingAcknowledgementRow extends PendingAcknowledgement {
 }
 
 /** An organization awaits one event per incident. A moved pin does not replace a graver cause. */
-export async function upsertPendingAcknowledgement(
+export function buildAcknowledgementUpsert(
   database: Knex,
   row: PendingAcknowledgementRow,
-): Promise<void> {
+): Knex.QueryBuilder {
   const refreshedColumns = ['version', 'createdAt', 'lastAlertedAt'];
-  await database('pendingAcknowledgements')
+  return database('pendingAcknowledgements')
     .insert({ ...row, lastAlertedAt: row.createdAt })
     .onConflict(['incidentId', 'orgId'])
     .merge(row.cause === 'pin_moved' ? refreshedColumns : [...refreshedColumns, 'cause']);
@@ -25,11 +26,13 @@ export async function deletePendingAcknowledgement(
   orgId: string,
   seenVersion: number,
 ): Promise<AcknowledgementCause | undefined> {
-  const [row] = await database<PendingAcknowledgementRow>('pendingAcknowledgements')
-    .where({ incidentId, orgId })
-    .where('version', '<=', seenVersion)
-    .delete()
-    .returning('cause');
+  const [row] = await prepareQuery(
+    database<PendingAcknowledgementRow>('pendingAcknowledgements')
+      .where({ incidentId, orgId })
+      .where('version', '<=', seenVersion)
+      .delete()
+      .returning('cause'),
+  );
   return row?.cause;
 }
 

@@ -1,6 +1,8 @@
 import type { Incident } from '@liftline/domain';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../../db/preparedStatements';
 import { getOnlyRow } from '../rows';
+import { STORED_INCIDENT_COLUMNS } from './incidentRows';
 
 function buildIsoTimestampSql(column: string): string {
   return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -15,11 +17,7 @@ function buildOrganizationContactSql(idColumn: string): string {
 
 // One statement reads an incident with its related rows, so all of them belong to one version.
 const INCIDENT_COLUMNS = `
-  id, number, client_id, version, requesting_org_id, transport_org_id, created_by, type, mode,
-  status, lat, lng, address, place, sending_hospital, receiving_hospital, stakeholder, scene,
-  contact, transfer, aircraft_id, eta_minutes, estimated_arrival_at, decline_reason,
-  decline_category, abort, prior_turndown, turndowns, previous_incident_id, created_at,
-  updated_at, closed_at,
+  ${STORED_INCIDENT_COLUMNS},
   place ->> 'id' as place_id,
   sending_hospital ->> 'id' as sending_hospital_id,
   receiving_hospital ->> 'id' as receiving_hospital_id,
@@ -61,10 +59,29 @@ export async function findIncident(
   database: Knex,
   incidentId: string,
 ): Promise<Incident | undefined> {
-  const [incident] = await buildIncidentQuery(database).where({ id: incidentId });
+  const [incident] = await prepareQuery(buildIncidentQuery(database).where({ id: incidentId }));
   return incident;
 }
 
 export async function selectIncident(database: Knex, incidentId: string): Promise<Incident> {
-  return getOnlyRow(await buildIncidentQuery(database).where({ id: incidentId }));
+  return getOnlyRow(await prepareQuery(buildIncidentQuery(database).where({ id: incidentId })));
+}
+
+const pendingReads = new Map<string, Promise<Incident>>();
+
+/**
+ * Reads the incident at the committed `version` or later. The response and the socket event of one
+ * change ask at the same moment, and share one query.
+ */
+export function selectCommittedIncident(
+  database: Knex,
+  incidentId: string,
+  version: number,
+): Promise<Incident> {
+  const key = `${incidentId}:${version}`;
+  const read =
+    pendingReads.get(key) ??
+    selectIncident(database, incidentId).finally(() => pendingReads.delete(key));
+  pendingReads.set(key, read);
+  return read;
 }

@@ -1,4 +1,5 @@
 import {
+  isFinalStatus,
   RECENT_INCIDENT_DAYS,
   type Incident,
   type IncidentListQuery,
@@ -12,20 +13,20 @@ import { buildIncidentQuery } from './incidentDetails';
 const CLOSED_OR_CREATED_AT = 'coalesce(closed_at, created_at)';
 
 const LATEST_FIRST: SortOrder<Incident> = {
-  sortExpression: CLOSED_OR_CREATED_AT,
+  sortExpression: 'listed_at',
   sortType: 'timestamp',
-  idColumn: 'id',
+  idColumn: 'match_id',
   direction: 'desc',
   getSortValue: (incident) => incident.closedAt ?? incident.createdAt,
 };
 
-export function selectIncidents(
-  database: Knex,
-  actor: Actor,
-  filter: IncidentListQuery,
-): Promise<Page<Incident>> {
+/** Selects only indexed columns, so that a search by number reads no row that it rejects. */
+function buildMatchQuery(database: Knex, actor: Actor, filter: IncidentListQuery) {
   const orgColumn = actor.orgKind === 'transport_company' ? 'transportOrgId' : 'requestingOrgId';
-  const query = buildIncidentQuery(database);
+  const query = database('incidents').select(
+    'id as matchId',
+    database.raw(`${CLOSED_OR_CREATED_AT} as listed_at`),
+  );
 
   if (filter.clientId) {
     query.where({ createdBy: actor.userId, clientId: filter.clientId });
@@ -48,8 +49,25 @@ export function selectIncidents(
   if (filter.status) {
     query.where({ status: filter.status });
   }
+  if (filter.status && !isFinalStatus(filter.status)) {
+    // Implied by the status, and lets the planner use the index of open incidents.
+    query.whereNull('closedAt');
+  }
   if (filter.q) {
     query.whereRaw('strpos(number, ?) > 0', [filter.q]);
   }
-  return selectPage(query, LATEST_FIRST, filter);
+  return query;
+}
+
+export function selectIncidents(
+  database: Knex,
+  actor: Actor,
+  filter: IncidentListQuery,
+): Promise<Page<Incident>> {
+  const matches = buildMatchQuery(database, actor, filter).as('matches');
+  return selectPage(
+    buildIncidentQuery(database).join(matches, 'matchId', 'id'),
+    LATEST_FIRST,
+    filter,
+  );
 }

@@ -1,5 +1,6 @@
 import type { Incident, IncidentEvent } from '@liftline/domain';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../../db/preparedStatements';
 import { getOnlyRow } from '../rows';
 import type { Actor } from '../sessions';
 
@@ -21,6 +22,16 @@ export interface IncidentRow extends Omit<Incident, DerivedField> {
 
 export type IncidentColumns = Partial<Omit<IncidentRow, 'id'>>;
 
+export type TimelineEntry = Pick<IncidentEvent, 'kind' | 'eventData'>;
+
+/** The columns that the API returns as they are stored. */
+export const STORED_INCIDENT_COLUMNS = `
+  id, number, client_id, version, requesting_org_id, transport_org_id, created_by, type, mode,
+  status, lat, lng, address, place, sending_hospital, receiving_hospital, stakeholder, scene,
+  contact, transfer, aircraft_id, eta_minutes, estimated_arrival_at, decline_reason,
+  decline_category, abort, prior_turndown, turndowns, previous_incident_id, created_at,
+  updated_at, closed_at`;
+
 // pg would send a JavaScript array as a PostgreSQL array, not as JSON.
 function serializeColumns({ turndowns, ...columns }: IncidentColumns) {
   return { ...columns, turndowns: turndowns && JSON.stringify(turndowns) };
@@ -35,24 +46,23 @@ export async function insertIncident(
   );
 }
 
-export async function updateIncident(
+export function buildIncidentUpdate(
   transaction: Knex.Transaction,
   incidentId: string,
   columns: IncidentColumns,
-): Promise<IncidentRow> {
-  return getOnlyRow(
-    await transaction('incidents')
-      .where({ id: incidentId })
-      .update(serializeColumns(columns))
-      .returning<IncidentRow[]>('*'),
-  );
+): Knex.QueryBuilder {
+  return transaction('incidents').where({ id: incidentId }).update(serializeColumns(columns));
 }
 
 export async function incrementIncidentVersion(
   transaction: Knex.Transaction,
   incidentId: string,
-): Promise<void> {
-  await transaction('incidents').where({ id: incidentId }).increment('version');
+): Promise<number> {
+  const rows = await transaction('incidents')
+    .where({ id: incidentId })
+    .increment('version')
+    .returning<{ version: number }[]>('version');
+  return getOnlyRow(rows).version;
 }
 
 /** The row lock serializes concurrent changes of one incident. */
@@ -60,7 +70,12 @@ export function lockIncident(
   transaction: Knex.Transaction,
   incidentId: string,
 ): Promise<IncidentRow | undefined> {
-  return transaction<IncidentRow>('incidents').where({ id: incidentId }).forUpdate().first();
+  return prepareQuery(
+    transaction<IncidentRow>('incidents')
+      .where({ id: incidentId })
+      .forUpdate()
+      .first<IncidentRow | undefined>(transaction.raw(`${STORED_INCIDENT_COLUMNS}, tail_number`)),
+  );
 }
 
 export async function selectIncidentRow(database: Knex, incidentId: string): Promise<IncidentRow> {
@@ -100,19 +115,19 @@ export async function incrementIncidentCounter(
   return getOnlyRow(rows).lastSequence;
 }
 
-export async function insertIncidentEvent(
+export function buildEventInsert(
   transaction: Knex.Transaction,
   actor: Actor,
   incident: IncidentRow,
-  entry: Pick<IncidentEvent, 'kind' | 'eventData'>,
-): Promise<void> {
+  entry: TimelineEntry,
+): Knex.QueryBuilder {
   function selectAircraftCoordinate(key: 'lat' | 'lng') {
     return transaction('aircraft')
       .where({ id: incident.aircraftId, positionIncidentId: incident.id })
       .select(transaction.raw('(position ->> ?)::double precision', [key]));
   }
 
-  await transaction('incidentEvents').insert({
+  return transaction('incidentEvents').insert({
     ...entry,
     incidentId: incident.id,
     status: incident.status,
@@ -123,4 +138,13 @@ export async function insertIncidentEvent(
     lat: selectAircraftCoordinate('lat'),
     lng: selectAircraftCoordinate('lng'),
   });
+}
+
+export async function insertIncidentEvent(
+  transaction: Knex.Transaction,
+  actor: Actor,
+  incident: IncidentRow,
+  entry: TimelineEntry,
+): Promise<void> {
+  await prepareQuery(buildEventInsert(transaction, actor, incident, entry));
 }

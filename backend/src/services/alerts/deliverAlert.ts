@@ -30,7 +30,7 @@ export async function deliverAlert(
 
   async function sendToUser(userId: string) {
     try {
-      await withTimeout(() => pushGateway.send(userId, type, payload), GATEWAY_TIMEOUT_MS);
+      await pushGateway.send(userId, type, payload);
     } catch (error) {
       logFailure(error, userId);
     }
@@ -38,7 +38,8 @@ export async function deliverAlert(
 
   try {
     const users = await selectAlertRecipients(database, orgIds);
-    await Promise.all(users.filter(isRecipient).map((user) => sendToUser(user.id)));
+    const sends = users.filter(isRecipient).map((user) => sendToUser(user.id));
+    await withTimeout(() => Promise.all(sends), GATEWAY_TIMEOUT_MS);
   } catch (error) {
     logFailure(error);
   }

@@ -3,20 +3,24 @@ import type { Knex } from 'knex';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import { ApiError } from '../../errors';
 import { deletePendingAcknowledgement } from '../../repositories/incidents/acknowledgements';
-import { selectIncident } from '../../repositories/incidents/incidentDetails';
 import {
+  selectCommittedIncident,
+  selectIncident,
+} from '../../repositories/incidents/incidentDetails';
+import {
+  buildIncidentUpdate,
   insertIncidentEvent,
   lockIncident,
-  updateIncident,
   type IncidentColumns,
   type IncidentRow,
+  type TimelineEntry,
 } from '../../repositories/incidents/incidentRows';
 import type { Actor } from '../../repositories/sessions';
 import { sendChangeAlert } from '../alerts/incidentAlerts';
 import { requirePermission } from '../auth/requirePermission';
 import type { UserContext } from '../context';
 import { requireReadableIncident } from './readIncidents';
-import { recordIncidentEvent, type TimelineEntry } from './recordIncidentEvent';
+import { recordIncidentEvent } from './recordIncidentEvent';
 
 export interface LockedIncident {
   transaction: Knex.Transaction;
@@ -70,12 +74,11 @@ export async function writeIncidentChange(
     );
   }
 
-  const changedIncident = await updateIncident(transaction, incident.id, {
-    ...columns,
-    version: incident.version + 1,
-    updatedAt,
-  });
-  await recordIncidentEvent(transaction, actor, changedIncident, entry);
+  const changedColumns = { ...columns, version: incident.version + 1, updatedAt };
+  const changedIncident = { ...incident, ...changedColumns };
+  await recordIncidentEvent(transaction, actor, changedIncident, entry, [
+    buildIncidentUpdate(transaction, incident.id, changedColumns),
+  ]);
   return changedIncident;
 }
 
@@ -104,16 +107,19 @@ export async function changeIncident(
     );
   }
 
-  try {
-    const result = await database.transaction(applyChange);
-    if (result) {
-      void sendChangeAlert(context, result.incident, result.eventKind);
-    }
-  } catch (error) {
+  const result = await database.transaction(applyChange).catch((error: unknown) => {
     if (isUniqueViolation(error, 'incidents_open_aircraft_unique')) {
       throw new ApiError('AIRCRAFT_UNAVAILABLE', 'aircraftId is assigned to another open incident');
     }
     throw error;
+  });
+  if (!result) {
+    return selectIncident(database, incidentId);
   }
-  return selectIncident(database, incidentId);
+  try {
+    return await selectCommittedIncident(database, incidentId, result.incident.version);
+  } finally {
+    // The alert's queries start after the read, so that they do not delay the socket event.
+    void sendChangeAlert(context, result.incident, result.eventKind);
+  }
 }

@@ -1,15 +1,13 @@
-import {
-  getAcknowledgementCause,
-  type IncidentEvent,
-  type IncidentEventName,
-} from '@liftline/domain';
+import { getAcknowledgementCause, type IncidentEventName } from '@liftline/domain';
 import type { Knex } from 'knex';
-import { upsertPendingAcknowledgement } from '../../repositories/incidents/acknowledgements';
-import { insertIncidentEvent, type IncidentRow } from '../../repositories/incidents/incidentRows';
-import { publishNotification } from '../../repositories/notifications';
+import { buildAcknowledgementUpsert } from '../../repositories/incidents/acknowledgements';
+import {
+  buildEventInsert,
+  type IncidentRow,
+  type TimelineEntry,
+} from '../../repositories/incidents/incidentRows';
+import { writeAndPublish } from '../../repositories/notifications';
 import type { Actor } from '../../repositories/sessions';
-
-export type TimelineEntry = Pick<IncidentEvent, 'kind' | 'eventData'>;
 
 function getSocketEventName(incident: IncidentRow, entry: TimelineEntry): IncidentEventName {
   if (entry.kind !== 'status') {
@@ -19,33 +17,37 @@ function getSocketEventName(incident: IncidentRow, entry: TimelineEntry): Incide
 }
 
 /**
- * Appends `entry` to the timeline of the just-written `incident`, asks the other organization to
- * acknowledge it if it must, and notifies both.
+ * Appends `entry` to the timeline of the new or changed `incident`, asks the other organization to
+ * acknowledge it if it must, and notifies both. `otherWrites` run in the same statement.
  */
 export async function recordIncidentEvent(
   transaction: Knex.Transaction,
   actor: Actor,
   incident: IncidentRow,
   entry: TimelineEntry,
+  otherWrites: Knex.QueryBuilder[] = [],
 ): Promise<void> {
   const { id: incidentId, requestingOrgId, transportOrgId, status, version, updatedAt } = incident;
-  await insertIncidentEvent(transaction, actor, incident, entry);
+  const writes = [...otherWrites, buildEventInsert(transaction, actor, incident, entry)];
 
   const cause = getAcknowledgementCause({ ...entry, status });
   if (cause) {
     const orgId = actor.orgId === requestingOrgId ? transportOrgId : requestingOrgId;
-    await upsertPendingAcknowledgement(transaction, {
-      incidentId,
-      orgId,
-      cause,
-      version,
-      createdAt: updatedAt,
-    });
+    writes.push(
+      buildAcknowledgementUpsert(transaction, {
+        incidentId,
+        orgId,
+        cause,
+        version,
+        createdAt: updatedAt,
+      }),
+    );
   }
 
-  await publishNotification(transaction, {
+  await writeAndPublish(transaction, writes, {
     kind: 'incident',
     eventName: getSocketEventName(incident, entry),
     incidentId,
+    version,
   });
 }

@@ -45,11 +45,12 @@ export async function supersedeIncident(
   if (isFinalStatus(incident.status)) {
     await writeAcknowledgement(locked, incident.version);
     // nextIncidentId is derived from the new request, and clients accept it only in a newer version.
-    await incrementIncidentVersion(transaction, incident.id);
+    const version = await incrementIncidentVersion(transaction, incident.id);
     await publishNotification(transaction, {
       kind: 'incident',
       eventName: 'incident:updated',
       incidentId: incident.id,
+      version,
     });
     return { turndowns };
   }
