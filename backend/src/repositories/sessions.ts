@@ -49,10 +49,8 @@ export async function findActor(database: Knex, sessionId: string): Promise<Acto
 }
 
 /** An expired or revoked session has no row in the result. */
-export async function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
-  return await prepareQuery(
-    buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]),
-  );
+export function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
+  return prepareQuery(buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]));
 }
 
 export async function extendSession(database: Knex, sessionId: string): Promise<void> {
