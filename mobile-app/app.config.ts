@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withDangerousMod } from 'expo/config-plugins';
+import { withDangerousMod, withRunOnce } from 'expo/config-plugins';
 import { version } from './package.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
@@ -157,6 +157,7 @@ export function createBaseConfig({
     ios: {
       bundleIdentifier: appId,
       buildNumber,
+      infoPlist: { UIStatusBarStyle: 'UIStatusBarStyleLightContent' },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
@@ -192,6 +193,8 @@ export default function createReleaseConfig({ projectRoot }: ConfigContext): Exp
   config.extra = { apiUrl: readApiUrl() };
   requireVariable(config, 'android', 'API_URL');
   requireVariable(config, 'ios', 'API_URL');
+  // Prebuild applies this plugin whenever any workspace installs it, unless it has already run.
+  withRunOnce(config, { name: 'expo-dev-client', plugin: (unchangedConfig) => unchangedConfig });
 
   const hasFirebaseFile = Object.values(FIREBASE_FILES).some((path) =>
     existsSync(join(projectRoot, path)),
