@@ -67,6 +67,18 @@ describe('SIGTERM', () => {
     );
   });
 
+  it('logs the timeout of an alert in progress before it exits', async () => {
+    const { dispatcher } = await createLinkedOrganizations();
+    const webhook = await startWebhookServer('none');
+    const server = await startServerProcess({ PUSH_WEBHOOK_URL: webhook.url });
+    const client = server.createClient(dispatcher);
+    await client.post('/me/test-alert').send({ type: 'message' }).expect(202);
+
+    await server.stop();
+
+    expect(server.logLines).toContainEqual(expect.stringContaining('Alert delivery failed'));
+  });
+
   it('sends the email of a reset request that is already answered', async () => {
     const { email } = (await createLinkedOrganizations()).dispatcher.user;
     const server = await startServerProcess();

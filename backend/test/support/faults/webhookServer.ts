@@ -5,13 +5,15 @@ import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 
 /** Starts a receiver for `PUSH_WEBHOOK_URL` that closes with the test. */
-export async function startWebhookServer(responseStatus = 204) {
+export async function startWebhookServer(responseStatus: number | 'none' = 204) {
   const receivedAlerts: unknown[] = [];
   const server = createServer((request, response) => {
     json(request).then(
       (alert) => {
         receivedAlerts.push(alert);
-        response.writeHead(responseStatus).end();
+        if (responseStatus !== 'none') {
+          response.writeHead(responseStatus).end();
+        }
       },
       () => response.destroy(),
     );
