@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -34,6 +34,9 @@ export function Notice({
 }: NoticeProps) {
   const colors = useColors();
   const textColor = `${tone}Text` as const;
+  const actionButton = action && <TextButton {...action} color={textColor} />;
+  // Beside large text, the action would leave the message a column of single words.
+  const isActionBelow = useWindowDimensions().fontScale > 1.2;
 
   return (
     <Column
@@ -53,8 +56,9 @@ export function Notice({
             {message}
           </AppText>
         </Column>
-        {action && <TextButton {...action} color={textColor} />}
+        {!isActionBelow && actionButton}
       </Row>
+      {isActionBelow && actionButton}
       {children}
     </Column>
   );

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConnectionStatus } from '@/hooks/useConnection';
-import { RADII, SPACING } from '@/theme';
+import { FIXED_BAR_FONT_SCALE, RADII, SPACING } from '@/theme';
 
 interface MapFrameProps {
   map: ReactNode;
@@ -44,7 +45,7 @@ export function MapFrame({
           </Row>
         )}
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 
