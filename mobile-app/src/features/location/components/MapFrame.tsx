@@ -28,7 +28,7 @@ export function MapFrame({
 }: MapFrameProps) {
   const isBannerShown = useConnectionStatus() === 'offline';
   return (
-    <>
+    <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>
       {' '}
       <View style={[styles.map, isBannerShown && styles.mapUnderBanner]}>{map}</View>
       <View style={styles.controls}>
