@@ -29,7 +29,6 @@ export function MapFrame({
   const isBannerShown = useConnectionStatus() === 'offline';
   return (
     <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>
-      {' '}
       <View style={[styles.map, isBannerShown && styles.mapUnderBanner]}>{map}</View>
       <View style={styles.controls}>
         {panel}
