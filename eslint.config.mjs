@@ -23,6 +23,14 @@ export default defineConfig(
     extends: [expoConfig],
     // TypeScript resolves imports, and knip reports unlisted packages and import cycles.
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$|Label$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A browser renders text outside a Text component, and a phone does not.',
+        },
+      ],
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -20,9 +20,6 @@ export const EMAILS = {
   newAdmin: 'admin@blueriver.example',
 };
 
-// Gives the page a phone's status bar and home bar, through the element that the app measures.
-const SAFE_AREA_STYLE = '[style*="safe-area-inset-top"] { padding: 44px 0 20px !important }';
-
 export interface TestServer {
   port: number;
   sentEmails: Email[];
@@ -91,7 +88,6 @@ export const test = base.extend<Fixtures>({
         const page = await context.newPage();
         page.on('pageerror', (error) => uncaughtErrors.push(error));
         await page.goto(`${origin}/?apiPort=${server.port}`);
-        await page.addStyleTag({ content: SAFE_AREA_STYLE });
         if (email) {
           await signIn(page, email);
         }

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 import { App } from '@/App';
 import { NotificationBanner } from './preview/NotificationBanner';
 import { previewAdapters } from './preview/previewAdapters';
@@ -9,12 +9,8 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
-// A browser rejects play() when the next tone interrupts it, and expo-audio does not handle that.
-addEventListener('unhandledrejection', (event) => {
-  if (event.reason instanceof DOMException && event.reason.message.includes('play()')) {
-    event.preventDefault();
-  }
-});
+// A browser has no back button to listen to, and react-native-web logs an error for the attempt.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 // Browser tests run one server per test, and name its port in the page's address.
 const apiPort =

@@ -4,7 +4,7 @@ import messageTone from '../../assets/sounds/message.wav';
 import newRequestTone from '../../assets/sounds/new_request.wav';
 import statusChangeTone from '../../assets/sounds/status_change.wav';
 
-const TONE_ASSETS: Record<AlertType, number> = {
+export const TONE_ASSETS: Record<AlertType, number> = {
   new_request: newRequestTone,
   status_change: statusChangeTone,
   message: messageTone,

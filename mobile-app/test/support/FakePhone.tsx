@@ -42,11 +42,9 @@ export class FakePhone {
 
   constructor() {
     AppState.currentState = 'active';
-    jest
-      .spyOn(AppState, 'addEventListener')
-      .mockImplementation((_type, listener) => ({
-        remove: addListener(this.appStateListeners, listener),
-      }));
+    jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => ({
+      remove: addListener(this.appStateListeners, listener),
+    }));
     jest.spyOn(NetInfo, 'addEventListener').mockImplementation((listener) => {
       listener(this.getNetworkState());
       return addListener(this.networkListeners, listener);

@@ -1,17 +1,18 @@
 import { useEffect } from 'react';
-import { ListRow } from '@/components/composite/ListRow';
-import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/layout/Flex';
+import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
-import { createThemedStyles, SPACING } from '@/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { useNotificationTray } from './fakeNotifications';
 
-const DISPLAY_DURATION_MS = 5000;
+const DISPLAY_DURATION_MS = 6000;
 
 function dismissBanner() {
   useNotificationTray.setState({ alert: undefined });
 }
 
-/** Stands in for the system's notification banner. */
+/** Stands in for the system's notification banner, in the space of the status bar. */
 export function NotificationBanner() {
   const styles = useStyles();
   const { alert, tapListener } = useNotificationTray();
@@ -25,33 +26,45 @@ export function NotificationBanner() {
     return null;
   }
   return (
-    <Card isList testID="notification" style={styles.banner}>
-      <ListRow
-        leading={
-          <IconTile
-            icon="notifications"
-            size="small"
-            tone={alert.type === 'new_request' ? 'danger' : 'primary'}
-          />
-        }
-        title={alert.title}
-        subtitle={alert.body}
-        onPress={() => {
-          dismissBanner();
-          tapListener?.(alert);
-        }}
+    <Touchable
+      testID="notification"
+      role="link"
+      style={styles.banner}
+      onPress={() => {
+        dismissBanner();
+        tapListener?.(alert);
+      }}
+    >
+      <IconTile
+        icon="notifications"
+        size="small"
+        tone={alert.type === 'new_request' ? 'danger' : 'primary'}
       />
-    </Card>
+      <Column grow gap="none">
+        <AppText variant="caption" numberOfLines={1}>
+          {alert.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1}>
+          {alert.body}
+        </AppText>
+      </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The left margin leaves the back button free, since this banner cannot be swiped away.
   banner: {
     position: 'absolute',
     top: SPACING.xs,
-    left: 72,
+    left: SPACING.sm,
     right: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.card,
     boxShadow: colors.floatingShadow,
   },
 }));

@@ -1,7 +1,7 @@
 import type { Alert } from '@liftline/domain';
 import { create } from 'zustand';
-import { playTone } from '@/adapters/audio';
 import type { NotificationAdapter, NotificationPermission } from '@/adapters/types';
+import { playBrowserTone } from './playBrowserTone';
 
 const PERMISSION_KEY = 'preview:notificationPermission';
 
@@ -28,7 +28,7 @@ export const fakeNotifications: NotificationAdapter = {
 
   async presentAlert(alert) {
     useNotificationTray.setState({ alert });
-    await playTone(alert.type);
+    await playBrowserTone(alert.type);
   },
 
   addTapListener(tapListener) {

@@ -1,10 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { playTone } from '@/adapters/audio';
 import { generateId } from '@/adapters/ids';
 import { createSocket } from '@/adapters/socket';
 import type { Adapters, DevicePosition, LocationAdapter, SecureStorage } from '@/adapters/types';
 import { FakePushGateway } from '../FakePushGateway';
 import { fakeNotifications } from './fakeNotifications';
+import { playBrowserTone } from './playBrowserTone';
 import { SchematicMap } from './SchematicMap';
 
 const browserStorage: SecureStorage = {
@@ -40,7 +40,7 @@ export const previewAdapters: Adapters = {
   crashReporter: { recordError: (error) => console.error(error) },
   createPushGateway: () => new FakePushGateway(),
   createSocket,
-  playTone,
+  playTone: playBrowserTone,
   generateId,
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;

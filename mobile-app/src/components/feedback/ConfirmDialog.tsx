@@ -59,5 +59,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: 56,
   },
-  dialog: { padding: SPACING.xxl, borderRadius: RADII.sheet, backgroundColor: colors.card },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    padding: SPACING.xxl,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.card,
+  },
 }));

@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton, type TextAction } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADII, SPACING, useColors, type Tone } from '@/theme';
 
 interface NoticeProps {
@@ -37,6 +38,7 @@ export function Notice({
   const actionButton = action && <TextButton {...action} color={textColor} />;
   // Beside large text, the action would leave the message a column of single words.
   const isActionBelow = useWindowDimensions().fontScale > 1.2;
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
 
   return (
     <Column

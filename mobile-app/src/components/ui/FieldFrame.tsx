@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
 import { AppText } from './AppText';
 
@@ -35,6 +36,7 @@ export function FieldFrame({
   children,
 }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       {!isLabelHidden && <FieldLabel label={label} isRequired={isRequired} />}

@@ -5,13 +5,12 @@ import {
   isTurnedDown,
   type Incident,
 } from '@liftline/domain';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { ConnectionPill } from '@/components/feedback/ConnectionPill';
 import { Column } from '@/components/layout/Flex';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { AppText } from '@/components/ui/AppText';
 import { ClockText } from '@/components/ui/ClockText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSession } from '@/providers/userScope';
 import { joinParts } from '@/utils/formatText';
 import { formatClockTime, formatDateTime } from '@/utils/formatTime';
@@ -49,10 +48,7 @@ export function IncidentHeader({ incident, onBack }: IncidentHeaderProps) {
   const stateLabel = getIncidentStateLabel(incident);
   const isDanger = isTurnedDown(incident);
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`Status: ${stateLabel}`),
-    [stateLabel],
-  );
+  useAnnouncement(`Status: ${stateLabel}`);
 
   return (
     <ScreenHeader
