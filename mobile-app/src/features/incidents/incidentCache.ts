@@ -34,7 +34,7 @@ function applyPosition(
  * Returns the copy with the higher version. A position report does not change the version, so the
  * later position is kept whichever copy holds it.
  */
-export function pickNewerIncident(cached: Incident | undefined, incoming: Incident): Incident {
+function pickNewerIncident(cached: Incident | undefined, incoming: Incident): Incident {
   if (cached && cached.version > incoming.version) {
     return cached;
   }
@@ -102,8 +102,39 @@ export function findListedIncident(
     .reduce<Incident | undefined>(pickNewerIncident, undefined);
 }
 
-/** Writes an incident from an event or a response to every cached copy that is not newer. */
-export function storeIncident(queryClient: QueryClient, orgId: string, incoming: Incident): void {
+function replaceInPages(data: PagedData<Incident>, incident: Incident): PagedData<Incident> {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === incident.id ? incident : item)),
+  }));
+  return { ...data, pages };
+}
+
+/** Replaces the incident in the Recent lists, and refetches those that it may enter or leave. */
+function updateRecentLists(
+  queryClient: QueryClient,
+  cached: Incident | undefined,
+  incident: Incident,
+): void {
+  const { allRecent, recent } = queryKeys.incidents;
+  queryClient.setQueriesData<PagedData<Incident>>(
+    { queryKey: allRecent },
+    (data) => data && replaceInPages(data, incident),
+  );
+  if (!cached) {
+    void queryClient.invalidateQueries({ queryKey: allRecent });
+  } else if (cached.status !== incident.status) {
+    void queryClient.invalidateQueries({ queryKey: recent({ status: cached.status }) });
+    void queryClient.invalidateQueries({ queryKey: recent({ status: incident.status }) });
+  }
+}
+
+/** Writes an incident from an event or a response to the cache, and returns its newest copy. */
+export function storeIncident(
+  queryClient: QueryClient,
+  orgId: string,
+  incoming: Incident,
+): Incident {
   const detailKey = queryKeys.incidents.detail(incoming.id);
   const cached =
     queryClient.getQueryData<Incident>(detailKey) ?? findListedIncident(queryClient, incoming.id);
@@ -114,9 +145,8 @@ export function storeIncident(queryClient: QueryClient, orgId: string, incoming:
     queryKeys.incidents.active,
     (list) => list && mergeIntoActiveList(list, incident, orgId),
   );
-  if (incident.version !== cached?.version) {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.incidents.allRecent });
-  }
+  updateRecentLists(queryClient, cached, incident);
+  return incident;
 }
 
 export function storePosition(queryClient: QueryClient, position: AircraftPositionEvent): void {

@@ -50,5 +50,15 @@ export function useAlertDelivery(): void {
     }
   });
 
-  useEffect(() => notifications.addTapListener((alert) => openAlert(alert)), [notifications]);
+  useEffect(() => {
+    let removeListener: (() => void) | undefined;
+    // The navigator sets its initial state after this effect, which would undo a cold-start tap.
+    const subscriptionTimer = setTimeout(() => {
+      removeListener = notifications.addTapListener((alert) => openAlert(alert));
+    }, 0);
+    return () => {
+      clearTimeout(subscriptionTimer);
+      removeListener?.();
+    };
+  }, [notifications]);
 }

@@ -1,23 +1,22 @@
 import type { Incident } from '@liftline/domain';
-
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/api/queryKeys';
-import { useUserScope } from '@/providers/userScope';
-import { findListedIncident, pickNewerIncident } from '../incidentCache';
+import { useSession, useUserScope } from '@/providers/userScope';
+import { findListedIncident, storeIncident } from '../incidentCache';
 
-export function useIncidentQueryOptions(incidentId: string) {
+/** Returns the function that reads the incident from the server and updates its cached copies. */
+export function useIncidentFetch(incidentId: string): () => Promise<Incident> {
   const { api, queryClient } = useUserScope();
-  const queryKey = queryKeys.incidents.detail(incidentId);
-  return queryOptions({
-    queryKey,
-    queryFn: async () => {
-      const fetchedIncident = await api.incidents.readIncident(incidentId);
-      return pickNewerIncident(queryClient.getQueryData<Incident>(queryKey), fetchedIncident);
-    },
-    initialData: () => findListedIncident(queryClient, incidentId),
-  });
+  const { orgId } = useSession();
+  return async () =>
+    storeIncident(queryClient, orgId, await api.incidents.readIncident(incidentId));
 }
 
 export function useIncident(incidentId: string) {
-  return useQuery(useIncidentQueryOptions(incidentId));
+  const { queryClient } = useUserScope();
+  return useQuery({
+    queryKey: queryKeys.incidents.detail(incidentId),
+    queryFn: useIncidentFetch(incidentId),
+    initialData: () => findListedIncident(queryClient, incidentId),
+  });
 }

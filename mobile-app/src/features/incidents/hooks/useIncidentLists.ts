@@ -25,7 +25,7 @@ export function useActiveIncidents<Selection>(select: (incidents: Incident[]) =>
   });
 }
 
-/** Every incident event invalidates this list, so it is fetched only for a focused screen. */
+/** Every new incident invalidates this list, so it is fetched only for a focused screen. */
 export function useRecentIncidents(
   filter: Pick<IncidentListQuery, 'status' | 'q'>,
   isEnabled = true,
