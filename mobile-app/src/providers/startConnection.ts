@@ -1,11 +1,22 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { isUnconfirmed } from '@/api/ApiError';
 import { queryKeys } from '@/api/queryKeys';
 import type { UserScope } from './userScope';
 
 const OFFLINE_DELAY_MS = 2500;
 const RETRY_DELAY_MS = 2000;
+
+/** The Active list lacks an incident that has closed, so those open on a screen count too. */
+function hasRefetchSucceeded(queryClient: QueryClient): boolean {
+  const activeList = queryClient.getQueryState(queryKeys.incidents.active);
+  const hasFailedDetail = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.incidents.allDetails, type: 'active' })
+    .some(({ state }) => isUnconfirmed(state.fetchFailureReason));
+  return activeList?.status === 'success' && activeList.fetchFailureCount === 0 && !hasFailedDetail;
+}
 
 /**
  * Keeps the user's socket connected, refetches whenever events may have been missed, and reports
@@ -65,8 +76,7 @@ export function startConnection({
     if (startCount !== interruptionCount) {
       return;
     }
-    const activeList = queryClient.getQueryState(queryKeys.incidents.active);
-    if (activeList?.status === 'success' && activeList.fetchFailureCount === 0) {
+    if (hasRefetchSucceeded(queryClient)) {
       markLive();
     } else {
       retryTimer = setTimeout(handleSyncRequired, RETRY_DELAY_MS);
