@@ -16,7 +16,8 @@ export function useLockedDraftResolution(): void {
 
   const resolveLockedDraft = useEffectEvent(async () => {
     const { draft } = draftStore.getState();
-    if (!draft?.isLocked) {
+    // A delayed send can arrive after its draft was unlocked.
+    if (!draft?.isLocked && !draft?.wasUnlocked) {
       return;
     }
     const wasSending = queryClient.isMutating(SEND_REQUEST_MUTATION) > 0;

@@ -9,6 +9,15 @@ import { useDraftCompletion } from './useDraftCompletion';
 
 export const SEND_REQUEST_MUTATION = { mutationKey: ['sendRequest'] };
 
+/** True when `error`, the answer to sending `draft`, shows that no incident has its clientId. */
+function isKnownUnsent(draft: Draft, error: unknown): boolean {
+  // These precede the server's clientId lookup, so they say nothing about an earlier send.
+  const isRefusedEarly = hasErrorCode(error, 'FORBIDDEN', 'RATE_LIMITED', 'PAYLOAD_TOO_LARGE');
+  return isRefusedEarly
+    ? !draft.isLocked
+    : hasErrorCode(error, 'VALIDATION_FAILED', 'STATUS_CONFLICT');
+}
+
 export function useSendRequest() {
   const { api, draftStore } = useUserScope();
   const { completeDraft, replaceDraft } = useDraftCompletion();
@@ -30,8 +39,7 @@ export function useSendRequest() {
         await openTeammateRequest(draft.payload.previousIncident.id);
         return;
       }
-      // The server gives these answers only when no incident has the clientId.
-      if (hasErrorCode(error, 'VALIDATION_FAILED', 'STATUS_CONFLICT')) {
+      if (isKnownUnsent(draft, error)) {
         updateDraft(draftStore, draft.clientId, { isLocked: false });
       }
       throw error;

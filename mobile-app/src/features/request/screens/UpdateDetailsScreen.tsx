@@ -61,7 +61,7 @@ function UpdateDetailsForm({
 
   useBackButton(closeLocation, isEditingLocation);
   useUnsavedChangesGuard({
-    hasChanges: form.formState.isDirty,
+    hasChanges: form.formState.isDirty || editedValues !== undefined,
     isDone: detailsUpdate.isSuccess || hasErrorCode(detailsUpdate.error, 'STATUS_CONFLICT'),
   });
 
