@@ -1,5 +1,6 @@
 import type { Session } from '@liftline/domain';
 import { createContext } from 'react';
+import { ApiError } from '@/api/ApiError';
 import { createUserApi, type UserApi } from '@/api/createUserApi';
 import { createHttpClient } from '@/api/httpClient';
 import { createQueryClient, persistCache, QUERY_CACHE_KEY } from '@/api/queryClient';
@@ -29,7 +30,7 @@ export async function openUserScope(
   const api = createUserApi(
     createHttpClient({
       apiUrl,
-      getToken: () => token,
+      getToken: getActiveToken,
       onError: ({ code }) => handleErrorCode(code),
     }),
   );
@@ -40,6 +41,14 @@ export async function openUserScope(
     openMessageQueueStore(storage),
     openFreshnessStore(storage),
   ]);
+
+  /** Work that resumes after sign-out must not call the server, where the session may still exist. */
+  function getActiveToken(): string {
+    if (isEnded) {
+      throw new ApiError('UNAUTHENTICATED');
+    }
+    return token;
+  }
 
   /** An expired session keeps the draft and the message queue for the same user's next sign-in. */
   async function endSession(reason: SessionEndReason): Promise<void> {
@@ -76,7 +85,9 @@ export async function openUserScope(
     return renewedSession;
   }
 
+  /** After a crash a new scope opens the same storage, which this one must no longer write. */
   function closeScope(): void {
+    storage.closeForWrites();
     stopPersistingCache();
     queryClient.clear();
   }

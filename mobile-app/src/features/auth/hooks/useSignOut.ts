@@ -1,3 +1,4 @@
+import { hasDraftContent } from '@/features/request/hooks/useDraftActions';
 import { useConfirmation } from '@/providers/DialogHost';
 import { useUserScope } from '@/providers/userScope';
 import { formatCount } from '@/utils/formatText';
@@ -14,7 +15,7 @@ export function useSignOut(): () => Promise<void> {
       consequences.push(
         'Your last request is not confirmed, and may have reached the comm center. Call them before anyone sends it again.',
       );
-    } else if (draft) {
+    } else if (draft && hasDraftContent(draft)) {
       consequences.push('Your draft request will be deleted.');
     }
     if (unsentCount > 0) {
