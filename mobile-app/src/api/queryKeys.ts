@@ -1,4 +1,4 @@
-import type { ThreadReference } from '@liftline/domain';
+import type { PlaceSearchQuery, ThreadReference } from '@liftline/domain';
 
 export const queryKeys = {
   session: ['session'],
@@ -23,7 +23,7 @@ export const queryKeys = {
     all: ['places'],
     counts: ['places', 'counts'],
     list: (filter: object) => ['places', 'list', filter],
-    search: (query: object) => ['places', 'search', query],
+    search: (query: PlaceSearchQuery) => ['places', 'search', query] as const,
   },
   users: {
     all: ['users'],

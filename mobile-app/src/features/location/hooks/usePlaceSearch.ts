@@ -1,7 +1,12 @@
 import type { Coordinates } from '@liftline/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/api/queryKeys';
 import { useApi } from '@/providers/userScope';
+
+/** The results of any other search would pass for matches until the server answers. */
+function isContinuedSearch(previousText: string, searchText: string): boolean {
+  return previousText === '' ? searchText === '' : searchText.startsWith(previousText);
+}
 
 /** An empty `searchText` finds the saved places nearest to `origin`. */
 export function usePlaceSearch(searchText: string, origin: Coordinates, isEnabled = true) {
@@ -11,7 +16,10 @@ export function usePlaceSearch(searchText: string, origin: Coordinates, isEnable
     queryKey: queryKeys.places.search(query),
     queryFn: () => api.places.searchPlaces(query),
     enabled: isEnabled,
-    placeholderData: keepPreviousData,
+    placeholderData: (previousResults, previousQuery) =>
+      previousQuery && isContinuedSearch(previousQuery.queryKey[2].q, searchText)
+        ? previousResults
+        : undefined,
     gcTime: 60_000,
   });
 }
