@@ -1,6 +1,7 @@
 import type { Message, ThreadReference } from '@liftline/domain';
 import type { QueryClient } from '@tanstack/react-query';
-import { flattenPages, type PagedData } from '@/api/pagedQuery';
+import type { UserApi } from '@/api/createUserApi';
+import { createPagedQueryOptions, flattenPages, type PagedData } from '@/api/pagedQuery';
 import { restartQueries } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 
@@ -8,6 +9,12 @@ export const THREAD_LABELS = { transport: 'Transport team', team: 'My team' };
 
 export function isSameThread(first: ThreadReference, second: ThreadReference): boolean {
   return first.incidentId === second.incidentId && first.thread === second.thread;
+}
+
+export function createThreadQueryOptions(api: UserApi, { incidentId, thread }: ThreadReference) {
+  return createPagedQueryOptions(queryKeys.messages.thread({ incidentId, thread }), (cursor) =>
+    api.messages.listMessages({ incidentId, thread }, cursor),
+  );
 }
 
 function insertMessage(data: PagedData<Message>, message: Message): PagedData<Message> {

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useUserScope } from '@/providers/userScope';
 import type { QueuedMessage } from '@/store/messageQueueStore';
-import { storeMessage } from '../messageCache';
+import { createThreadQueryOptions, storeMessage } from '../messageCache';
 import { useMessageQueue, useQueuedMessages } from './useMessageQueue';
 
 const RETRY_DELAY_MS = 3000;
@@ -31,7 +31,14 @@ export function useMessageDelivery(): void {
   const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
 
-  useSocketEvent('message:new', (message) => storeMessage(queryClient, message));
+  useSocketEvent('message:new', (message) => {
+    storeMessage(queryClient, message);
+    // Loads a thread that was never opened, so that it is readable if the connection is lost.
+    void queryClient.prefetchInfiniteQuery({
+      ...createThreadQueryOptions(api, message),
+      staleTime: Infinity,
+    });
+  });
 
   /** Resolves to false if the message must be retried. */
   const sendMessage = useEffectEvent(

@@ -2,10 +2,10 @@ import type { ThreadReference } from '@liftline/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { createPagedQueryOptions } from '@/api/pagedQuery';
 import { queryKeys } from '@/api/queryKeys';
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { useUserScope } from '@/providers/userScope';
+import { createThreadQueryOptions } from '../messageCache';
 
 /** Loads a thread, newest first, and marks it read while it is on the screen. */
 export function useThreadMessages({ incidentId, thread }: ThreadReference) {
@@ -13,11 +13,7 @@ export function useThreadMessages({ incidentId, thread }: ThreadReference) {
   const isScreenFocused = useIsFocused();
   const isLive = useConnectionStatus() === 'live';
 
-  const messagesQuery = useInfiniteQuery(
-    createPagedQueryOptions(queryKeys.messages.thread({ incidentId, thread }), (cursor) =>
-      api.messages.listMessages({ incidentId, thread }, cursor),
-    ),
-  );
+  const messagesQuery = useInfiniteQuery(createThreadQueryOptions(api, { incidentId, thread }));
   const { mutate: saveReadPosition } = useMutation({
     mutationFn: api.messages.saveReadPosition,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.messages.threads }),
