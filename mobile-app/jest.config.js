@@ -3,7 +3,8 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 // Tests assert clock times. Workers inherit the time zone from this process.
 process.env.TZ = 'America/Denver';
 
-const ES_MODULE_PACKAGES = ['uuid', 'p-timeout', '@shopify/flash-list'];
+// These ship ES modules or uncompiled worklets.
+const TRANSFORMED_PACKAGES = ['uuid', 'p-timeout', '@shopify/flash-list', '@gorhom/bottom-sheet'];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 function createProject(platform, testMatch) {
@@ -21,10 +22,14 @@ function createProject(platform, testMatch) {
       ],
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
     ),
-    // Jest has no XMLHttpRequest, which the React Native build of axios needs.
-    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      // Jest has no XMLHttpRequest, which the React Native build of axios needs.
+      '^axios$': require.resolve('axios'),
+      // Metro uses this entry too. The worklets of the CommonJS build do not compile correctly.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
   };
@@ -32,6 +37,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: 2,
+  // Each test file loads the whole app, and Jest's workers retain much of it.
+  workerIdleMemoryLimit: '700MB',
   // With an empty cache, the first test of a file also compiles React Native's lazy modules.
   testTimeout: 120_000,
   projects: [

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hasPermission } from '@liftline/domain';
+import { hasPermission, MAX_PAGE_SIZE } from '@liftline/domain';
 import type {
   Action,
   ErrorCode,
@@ -51,6 +51,8 @@ export class Database {
   messages: Message[] = [];
   readPositions: { userId: string; messageId: string }[] = [];
   isMailWorking = true;
+  /** Lowered by a test that needs several pages. */
+  maxPageSize = MAX_PAGE_SIZE;
 
   constructor(readonly emitEvent: EmitEvent) {}
 

@@ -79,7 +79,7 @@ export const BALLFIELD = buildPlace(
   { kind: 'landing_zone', name: 'Alma Ballfield', lat: 39.28, lng: -106.06 },
   'Grass, lights on the east side',
 );
-export const FAIRGROUNDS = buildPlace(
+const FAIRGROUNDS = buildPlace(
   { kind: 'landing_zone', name: 'County Fairgrounds', lat: 39.22, lng: -105.99 },
   'Gravel lot',
 );

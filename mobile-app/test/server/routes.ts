@@ -43,11 +43,16 @@ function requireIncident(
 }
 
 /** The cursor is the id of the previous page's last item. */
-function buildPage<Item extends { id: string }>(rows: Item[], query: unknown): Page<Item> {
-  const { cursor, limit } = domain.pageQuerySchema.parse(query);
-  const remainingRows = rows.slice(rows.findIndex(({ id }) => id === cursor) + 1);
-  const items = remainingRows.slice(0, limit);
-  return { items, nextCursor: remainingRows.length > limit ? (items.at(-1)?.id ?? null) : null };
+function servePages<Item extends { id: string }>(listRows: (request: UserRequest) => Item[]) {
+  return requireUser((request): Page<Item> => {
+    const { cursor, limit } = domain.pageQuerySchema.parse(request.input);
+    const rows = listRows(request);
+    const items = rows
+      .slice(rows.findIndex(({ id }) => id === cursor) + 1)
+      .slice(0, Math.min(limit, request.database.maxPageSize));
+    const lastItem = items.at(-1);
+    return { items, nextCursor: lastItem && lastItem !== rows.at(-1) ? lastItem.id : null };
+  });
 }
 
 function listFleet(database: Database, orgId: string): Aircraft[] {
@@ -96,11 +101,8 @@ export const ROUTES = {
     session.pushToken = token;
   }),
 
-  'GET /incidents': requireUser(({ database, user, input }) =>
-    buildPage(
-      incidents.listIncidents(database, user, domain.incidentListQuerySchema.parse(input)),
-      input,
-    ),
+  'GET /incidents': servePages(({ database, user, input }) =>
+    incidents.listIncidents(database, user, domain.incidentListQuerySchema.parse(input)),
   ),
   'POST /incidents': requireUser(({ database, user, input }) =>
     incidents.createIncident(database, user, domain.incidentRequestSchema.parse(input)),
@@ -126,25 +128,21 @@ export const ROUTES = {
       : incident;
   }),
 
-  'GET /messages': requireUser(({ database, user, input }) =>
-    buildPage(listMessages(database, user, domain.messageListQuerySchema.parse(input)), input),
+  'GET /messages': servePages(({ database, user, input }) =>
+    listMessages(database, user, domain.messageListQuerySchema.parse(input)),
   ),
   'POST /messages': requireUser(({ database, user, input }) =>
     createMessage(database, user, domain.messageInputSchema.parse(input)),
   ),
-  'GET /message-threads': requireUser(({ database, user, input }) =>
-    buildPage(listThreads(database, user), input),
-  ),
+  'GET /message-threads': servePages(({ database, user }) => listThreads(database, user)),
   'PUT /message-threads/read': requireUser(({ database, user, input }) => {
     database.readPositions.push({ userId: user.id, ...domain.readPositionSchema.parse(input) });
   }),
 
-  'GET /transport-companies': requireUser(({ database, input }) =>
-    buildPage(listCompanies(database), input),
-  ),
-  'GET /aircraft': requireUser(({ database, user, input }) => {
+  'GET /transport-companies': servePages(({ database }) => listCompanies(database)),
+  'GET /aircraft': servePages(({ database, user }) => {
     requirePermission(user, 'readAircraft');
-    return buildPage(listFleet(database, user.orgId), input);
+    return listFleet(database, user.orgId);
   }),
   'POST /aircraft/:id/position': requireUser(({ database, user, id, input }) => {
     requirePermission(user, 'reportPosition');
@@ -168,12 +166,9 @@ export const ROUTES = {
     return { address: GEOCODED_ADDRESS };
   }),
 
-  'GET /users': requireUser(({ database, user, input }) => {
+  'GET /users': servePages(({ database, user }) => {
     requirePermission(user, 'manageUsers');
-    return buildPage(
-      database.users.filter(({ orgId }) => orgId === user.orgId),
-      input,
-    );
+    return database.users.filter(({ orgId }) => orgId === user.orgId);
   }),
   'GET /users/counts': requireUser(({ database, user }): UserCounts => {
     const members = database.users.filter(({ orgId }) => orgId === user.orgId);

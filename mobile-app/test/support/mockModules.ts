@@ -12,3 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// The test renderer has no native views, and the bottom sheet warns without a view's handle.
+Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', { value: () => 1 });

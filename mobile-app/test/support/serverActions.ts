@@ -12,6 +12,7 @@ import type {
   Coordinates,
   Incident,
   IncidentRequestBody,
+  IncidentUpdate,
   MessageThread,
   MissionStatus,
   StatusChange,
@@ -27,7 +28,14 @@ import {
   SCENE_POSITION,
   SECOND_SPECIALIST,
 } from '../server/fixtures';
-import { abortMission, changeStatus, createIncident, savePosition } from '../server/incidents';
+import {
+  abortMission,
+  changeStatus,
+  commitChange,
+  createIncident,
+  savePosition,
+  updateDetails,
+} from '../server/incidents';
 import { createMessage } from '../server/messages';
 import { runAction, server } from './testApp';
 
@@ -141,4 +149,16 @@ export async function sendAlert(recipient: User, alert: Alert): Promise<void> {
 /** Changes the stored user without notifying the app. */
 export function updateUser(user: User, changes: Partial<User>): void {
   Object.assign(getById(server.database.users, user.id), changes);
+}
+
+export async function acknowledgeIncident(incident: Incident): Promise<void> {
+  await runAction(() => commitChange(server.database, SECOND_SPECIALIST, incident));
+}
+
+export async function updateIncident(
+  user: User,
+  incident: Incident,
+  update: IncidentUpdate,
+): Promise<void> {
+  await runAction(() => updateDetails(server.database, user, incident, update));
 }

@@ -24,6 +24,9 @@ const START_TIME = new Date('2027-01-07T21:25:00-07:00');
 // A response reaches the screen through a chain of zero-delay timers and effects.
 const IDLE_TURN_COUNT = 4;
 
+// React captures a stack for every element that it creates, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 12;
+
 export let server: InMemoryServer;
 export let phone: FakePhone;
 let httpAgent: Agent;
@@ -47,6 +50,8 @@ afterEach(async () => {
   await act(() => server.stop());
   await waitForIdle();
   jest.clearAllTimers();
+  // The recorded calls of React Native's mocks would retain every rendered tree.
+  jest.clearAllMocks();
 });
 
 function hasCallInProgress(): boolean {

@@ -8,8 +8,11 @@ import { advanceTime, runAction, SECOND_MS, waitForIdle } from './testApp';
 /** Taps the control with this accessible name or text. An open dialog covers everything else. */
 export async function tapControl(name: string | RegExp): Promise<void> {
   const dialog = screen.UNSAFE_queryByType(Modal);
-  const scope = dialog ? within(dialog) : screen;
-  fireEvent.press(scope.getByRole(/^(button|radio|checkbox|tab|link)$/, { name }));
+  // A Modal has a window of its own, but Testing Library counts it as hidden by an open sheet.
+  const control = dialog
+    ? within(dialog).getByLabelText(name, { includeHiddenElements: true })
+    : screen.getByRole(/^(button|radio|checkbox|tab|link)$/, { name });
+  fireEvent.press(control);
   await waitForIdle();
 }
 
