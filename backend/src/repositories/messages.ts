@@ -40,13 +40,17 @@ export async function insertMessage(
   input: MessageInput,
 ): Promise<Message> {
   const threadFilter = buildThreadFilter(sender.orgId, input);
+  // For max(), the planner expects a short thread and reads all of it.
+  const lastSequence = transaction('messages')
+    .where(threadFilter)
+    .orderBy('sequence', 'desc')
+    .select('sequence')
+    .limit(1);
   const rows = await transaction('messages')
     .insert({
       ...input,
       ...threadFilter,
-      sequence: transaction('messages')
-        .where(threadFilter)
-        .select(transaction.raw('coalesce(max(sequence), 0) + 1')),
+      sequence: transaction.raw('coalesce(?, 0) + 1', [lastSequence]),
       orgId: sender.orgId,
       orgName: sender.orgName,
       senderId: sender.userId,
@@ -93,7 +97,6 @@ export function selectThreadMessages(
     {
       sortExpression: 'sequence',
       sortType: 'integer',
-      idColumn: 'id',
       direction: 'desc',
       getSortValue: (message) => String(message.sequence),
     },

@@ -8,7 +8,8 @@ export interface SortOrder<Row> {
   /** SQL written in this repository layer, never request input. */
   sortExpression: string;
   sortType: keyof typeof SORT_VALUE_SCHEMAS;
-  idColumn: string;
+  /** Breaks ties. Omitted when `sortExpression` is unique, so that its index gives the order. */
+  idColumn?: string;
   direction: 'asc' | 'desc';
   getSortValue: (row: Row) => string;
 }
@@ -39,15 +40,16 @@ export async function selectPage<Row extends { id: string }>(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const { sortExpression, idColumn, direction } = order;
+  const sortKeys = idColumn ? [sortExpression, idColumn] : [sortExpression];
   if (cursor) {
     const operator = direction === 'asc' ? '>' : '<';
     query.whereRaw(
-      `(${sortExpression}, ${idColumn}) ${operator} (?, ?)`,
-      decodeCursor(cursor, order.sortType),
+      `(${sortKeys.join()}) ${operator} (${sortKeys.map(() => '?').join()})`,
+      decodeCursor(cursor, order.sortType).slice(0, sortKeys.length),
     );
   }
   const rows = (await query
-    .orderByRaw(`${sortExpression} ${direction}, ${idColumn} ${direction}`)
+    .orderByRaw(sortKeys.map((sortKey) => `${sortKey} ${direction}`).join())
     .limit(limit + 1)) as Row[];
 
   const items = rows.slice(0, limit);
