@@ -81,6 +81,10 @@ export async function startRealtime(
     }
   }
 
+  // Socket.IO's advice for saving memory: discard each connection's first HTTP request.
+  io.engine.on('connection', (connection: { request: unknown }) => {
+    connection.request = null;
+  });
   io.use((socket, next) => void authenticateSocket(context, socket, next));
   io.use((_socket, next) =>
     next(endOutage ? new Error('SERVICE_UNAVAILABLE' satisfies ErrorCode) : undefined),

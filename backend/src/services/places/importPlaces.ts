@@ -5,7 +5,7 @@ import {
   type PlaceInput,
   type SkippedRow,
 } from '@liftline/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, limitAsync } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { createBufferSource } from '../../csv/byteSource';
 import { getCell } from '../../csv/columns';
@@ -22,6 +22,8 @@ type PlaceRow = ParsedRow<PlaceInput>;
 // Preparing a batch blocks the event loop for a few milliseconds.
 const BATCH_SIZE = 200;
 const SAMPLE_ROW_COUNT = 3;
+// An import holds its parsed rows in memory, and a pooled connection that dispatch calls need.
+const MAX_CONCURRENT_IMPORT_COUNT = 2;
 
 function createRowLimitError(): ApiError {
   return new ApiError('PAYLOAD_TOO_LARGE', `The file exceeds ${MAX_IMPORT_ROWS} rows`, {
@@ -84,7 +86,7 @@ function storeNewPlaces(context: UserContext, rows: PlaceRow[]) {
   });
 }
 
-export async function importPlaces(
+async function importFile(
   context: UserContext,
   query: PlaceImportQuery,
   file: Buffer,
@@ -113,3 +115,5 @@ export async function importPlaces(
     sampleRows: newPlaces.slice(0, SAMPLE_ROW_COUNT),
   };
 }
+
+export const importPlaces = limitAsync(importFile, MAX_CONCURRENT_IMPORT_COUNT);
