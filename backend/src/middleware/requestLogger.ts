@@ -10,7 +10,6 @@ export function getRoutePattern(request: Request): string {
 export function createRequestLogger(logger: Logger): RequestHandler {
   morgan.token<Request, Response>('route', getRoutePattern);
   return morgan(':method :route :status :response-time ms', {
-    skip: () => !logger.isLevelEnabled('http'),
     stream: { write: (line) => logger.http(line.trimEnd()) },
   });
 }

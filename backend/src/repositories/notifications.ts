@@ -27,7 +27,7 @@ export async function publishNotification(
   database: Knex,
   ...notifications: Notification[]
 ): Promise<void> {
-  await prepareQuery(buildNotifyQuery(database, notifications));
+  await prepareQuery(buildNotifyQuery(database, notifications), 'publishNotification');
 }
 
 /**

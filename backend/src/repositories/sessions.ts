@@ -44,13 +44,19 @@ export async function insertSession(database: Knex, userId: string): Promise<str
 }
 
 export async function findActor(database: Knex, sessionId: string): Promise<Actor | undefined> {
-  const [actor] = await prepareQuery(buildActorQuery(database).where('sessions.id', sessionId));
+  const [actor] = await prepareQuery(
+    buildActorQuery(database).where('sessions.id', sessionId),
+    'findActor',
+  );
   return actor;
 }
 
 /** An expired or revoked session has no row in the result. */
 export function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
-  return prepareQuery(buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]));
+  return prepareQuery(
+    buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]),
+    'selectActors',
+  );
 }
 
 export async function extendSession(database: Knex, sessionId: string): Promise<void> {

@@ -32,6 +32,7 @@ export async function deletePendingAcknowledgement(
       .where('version', '<=', seenVersion)
       .delete()
       .returning('cause'),
+    'deletePendingAcknowledgement',
   );
   return row?.cause;
 }

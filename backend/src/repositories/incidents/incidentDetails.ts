@@ -59,12 +59,17 @@ export async function findIncident(
   database: Knex,
   incidentId: string,
 ): Promise<Incident | undefined> {
-  const [incident] = await prepareQuery(buildIncidentQuery(database).where({ id: incidentId }));
+  const [incident] = await prepareQuery(
+    buildIncidentQuery(database).where({ id: incidentId }),
+    'findIncident',
+  );
   return incident;
 }
 
 export async function selectIncident(database: Knex, incidentId: string): Promise<Incident> {
-  return getOnlyRow(await prepareQuery(buildIncidentQuery(database).where({ id: incidentId })));
+  return getOnlyRow(
+    await prepareQuery(buildIncidentQuery(database).where({ id: incidentId }), 'selectIncident'),
+  );
 }
 
 const pendingReads = new Map<string, Promise<Incident>>();

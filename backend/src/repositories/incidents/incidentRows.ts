@@ -75,6 +75,7 @@ export function lockIncident(
       .where({ id: incidentId })
       .forUpdate()
       .first<IncidentRow | undefined>(transaction.raw(`${STORED_INCIDENT_COLUMNS}, tail_number`)),
+    'lockIncident',
   );
 }
 
@@ -122,9 +123,10 @@ export function buildEventInsert(
   entry: TimelineEntry,
 ): Knex.QueryBuilder {
   function selectAircraftCoordinate(key: 'lat' | 'lng') {
-    return transaction('aircraft')
-      .where({ id: incident.aircraftId, positionIncidentId: incident.id })
-      .select(transaction.raw('(position ->> ?)::double precision', [key]));
+    return transaction.raw(
+      '(select (position ->> ?)::float8 from aircraft where id = ? and position_incident_id = ?)',
+      [key, incident.aircraftId, incident.id],
+    );
   }
 
   return transaction('incidentEvents').insert({
