@@ -23,8 +23,8 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: THREAD_COUNT,
   idleTimeout: 60_000,
-  // On Linux and Windows, hashing yields the cores to the event loop and to PostgreSQL.
-  niceIncrement: 10,
+  // On Linux, halves a thread's share of a busy core. A higher value starves sign-ins.
+  niceIncrement: process.platform === 'linux' ? 3 : 0,
 });
 
 async function runTask<Name extends keyof WorkerTasks>(
