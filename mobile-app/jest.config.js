@@ -37,8 +37,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: 2,
-  // Each test file loads the whole app, and Jest's workers retain much of it.
-  workerIdleMemoryLimit: '700MB',
+  // A worker retains much of each test file, and with a large heap it misses Jest's exit timeout.
+  workerIdleMemoryLimit: '250MB',
   // With an empty cache, the first test of a file also compiles React Native's lazy modules.
   testTimeout: 120_000,
   projects: [
