@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatTypeAndMode, getIncidentStateLabel } from './labels';
+import { formatTypeAndMode, getIncidentStateLabel, STATUS_LABELS } from './labels';
 import type { Incident } from './schemas/incident';
 import { MESSAGE_THREADS } from './schemas/message';
 
@@ -51,7 +51,9 @@ export function buildAlertPayload(
 ): AlertPayload {
   const defaultHeadlines = {
     new_request: 'New request',
-    status_change: getIncidentStateLabel(incident),
+    // An aborted incident keeps its label after it is cancelled, but the news is the cancellation.
+    status_change:
+      incident.status === 'cancelled' ? STATUS_LABELS.cancelled : getIncidentStateLabel(incident),
     message: 'New message',
   };
   return {

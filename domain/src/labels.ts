@@ -1,5 +1,5 @@
 import type { TransportMode } from './schemas/aircraft';
-import type { Incident } from './schemas/incident';
+import type { Incident, IncidentEvent } from './schemas/incident';
 import type { IncidentType } from './schemas/incidentRequest';
 import type { IncidentStatus } from './status';
 
@@ -42,4 +42,22 @@ export function getIncidentStateLabel(
 
 export function formatTypeAndMode({ type, mode }: Pick<Incident, 'type' | 'mode'>): string {
   return `${TYPE_LABELS[type]} · ${MODE_LABELS[mode]}`;
+}
+
+export function getVehicleLabel(mode: TransportMode): string {
+  return mode === 'ground' ? 'Vehicle' : 'Aircraft';
+}
+
+/** Names a reassignment or a details update. Returns undefined for any other event. */
+export function getChangeLabel(
+  { kind, eventData }: Pick<IncidentEvent, 'kind' | 'eventData'>,
+  mode: TransportMode,
+): string | undefined {
+  if (kind === 'reassigned') {
+    return eventData.previousTailNumber ? `${getVehicleLabel(mode)} swapped` : 'ETA revised';
+  }
+  if (kind === 'details_updated') {
+    return eventData.changedFields?.includes('pin') ? 'Pin moved' : 'Details updated';
+  }
+  return undefined;
 }

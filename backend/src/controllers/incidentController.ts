@@ -1,10 +1,11 @@
 import {
   acknowledgementSchema,
-  assignmentSchema,
   categorizedReasonSchema,
   incidentListQuerySchema,
   incidentRequestSchema,
   incidentUpdateSchema,
+  reassignmentSchema,
+  seenVersionSchema,
   statusChangeSchema,
 } from '@liftline/domain';
 import type { Request, Response } from 'express';
@@ -36,26 +37,50 @@ export async function postIncident(request: Request, response: Response) {
 export async function postIncidentStatus(request: Request, response: Response) {
   const incidentId = parseRecordId(request);
   const change = statusChangeSchema.parse(request.body);
-  response.json(await changeIncidentStatus(getUserContext(request), incidentId, change));
+  response.json(
+    await changeIncidentStatus(
+      getUserContext(request),
+      incidentId,
+      change,
+      seenVersionSchema.parse(request.body),
+    ),
+  );
 }
 
 export async function patchIncident(request: Request, response: Response) {
   const update = incidentUpdateSchema.parse(request.body);
   response.json(
-    await updateIncidentDetails(getUserContext(request), parseRecordId(request), update),
+    await updateIncidentDetails(
+      getUserContext(request),
+      parseRecordId(request),
+      update,
+      seenVersionSchema.parse(request.body),
+    ),
   );
 }
 
 export async function putAssignment(request: Request, response: Response) {
-  const assignment = assignmentSchema.parse(request.body);
+  const assignment = reassignmentSchema.parse(request.body);
   response.json(
-    await reassignIncident(getUserContext(request), parseRecordId(request), assignment),
+    await reassignIncident(
+      getUserContext(request),
+      parseRecordId(request),
+      assignment,
+      seenVersionSchema.parse(request.body),
+    ),
   );
 }
 
 export async function postAbort(request: Request, response: Response) {
   const reason = categorizedReasonSchema.parse(request.body);
-  response.json(await abortIncident(getUserContext(request), parseRecordId(request), reason));
+  response.json(
+    await abortIncident(
+      getUserContext(request),
+      parseRecordId(request),
+      reason,
+      seenVersionSchema.parse(request.body),
+    ),
+  );
 }
 
 export async function postAcknowledgement(request: Request, response: Response) {

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { withTimeout } from 'es-toolkit';
 import nodemailer from 'nodemailer';
 import type { MailSettings } from '../config/settings';
 
@@ -16,11 +16,6 @@ export interface Mailer {
 // Below the app's 15 s request timeout, so that an administrator learns of the failure.
 const SEND_TIMEOUT_MS = 10_000;
 
-async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
-  await setTimeout(timeoutMs, undefined, { ref: false });
-  throw new Error(`The SMTP server did not accept the message within ${timeoutMs} ms`);
-}
-
 export function createSmtpMailer(settings: MailSettings, timeoutMs = SEND_TIMEOUT_MS): Mailer {
   const transport = nodemailer.createTransport({
     url: settings.SMTP_URL,
@@ -32,10 +27,10 @@ export function createSmtpMailer(settings: MailSettings, timeoutMs = SEND_TIMEOU
   return {
     async send(email) {
       // The transport's timeouts release the socket, but each bounds only one step of the exchange.
-      await Promise.race([
-        rejectAfterTimeout(timeoutMs),
-        transport.sendMail({ ...email, from: settings.MAIL_FROM }),
-      ]);
+      await withTimeout(
+        () => transport.sendMail({ ...email, from: settings.MAIL_FROM }),
+        timeoutMs,
+      );
     },
   };
 }

@@ -23,7 +23,5 @@ export const limitUserCalls = createCallLimiter(
   (request) => getUserContext(request).actor.userId,
 );
 
-// An aircraft has one tracker key, and PostgreSQL matches its UUID in either letter case.
-export const limitTrackerCalls = createCallLimiter('tracker', (request) =>
-  parseRecordId(request).toLowerCase(),
-);
+// An aircraft has one tracker key.
+export const limitTrackerCalls = createCallLimiter('tracker', parseRecordId);

@@ -111,3 +111,20 @@ it("does not show an earlier mission's position on the next incident", async () 
 
   expect(nextIncident.aircraft.position).toBeNull();
 });
+
+it('does not show a delayed report from an earlier mission on the next incident', async () => {
+  await postStatus(parties.dispatcher, incident, { status: 'cancelled' });
+  const nextIncident = await createIncidentInStatus(parties, 'accepted');
+
+  await reportPosition(parties.specialist, { ...POSITION, reportedAt: incident.updatedAt }).expect(
+    204,
+  );
+
+  expect((await fetchIncident(parties.dispatcher, nextIncident)).aircraft.position).toBeNull();
+});
+
+it('rejects the position 0, 0 of a receiver without a fix', async () => {
+  const response = await reportPosition(parties.specialist, { lat: 0, lng: 0 });
+
+  expect(response.status).toBe(400);
+});

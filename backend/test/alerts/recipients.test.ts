@@ -4,7 +4,7 @@ import { repeatPendingAlerts } from '../../src/services/alerts/incidentAlerts';
 import { createClient } from '../support/api';
 import { createIncidentInStatus, createTestIncident, postStatus } from '../support/incidents';
 import { postMessage } from '../support/messages';
-import { acknowledgeIncident, patchIncident } from '../support/mission';
+import { abortIncident, acknowledgeIncident, patchIncident } from '../support/mission';
 import { createLinkedOrganizations, createTestUser } from '../support/records';
 import { getTestServer, setUpTestServer } from '../support/testServer';
 
@@ -75,6 +75,25 @@ describe('first alert', () => {
     await postMessage(users.dispatcher, incident, { thread });
 
     await expect.poll(() => listRecipients(incident, 'New message')).toEqual(expectedRecipients);
+  });
+
+  it('names a moved pin', async () => {
+    const incident = await createTestIncident(users.dispatcher);
+
+    await patchIncident(users.ems, incident, { lat: 39.3, lng: -106.1 });
+
+    await expect
+      .poll(() => listRecipients(incident, 'Pin moved'))
+      .toEqual(['dispatcher', 'specialist']);
+  });
+
+  it('names the cancellation of an aborted incident', async () => {
+    const incident = await createIncidentInStatus(parties, 'accepted');
+    await abortIncident(users.specialist, incident);
+
+    await postStatus(users.dispatcher, incident, { status: 'cancelled' });
+
+    await expect.poll(() => listRecipients(incident, 'Cancelled')).toEqual(['ems', 'specialist']);
   });
 
   it('sends a test alert to the caller only', async () => {

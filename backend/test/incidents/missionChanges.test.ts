@@ -13,6 +13,7 @@ import {
   createLinkedCompany,
   createLinkedOrganizations,
   createTestAircraft,
+  createTestPlace,
   createTestUser,
 } from '../support/records';
 import { setUpTestServer } from '../support/testServer';
@@ -60,6 +61,23 @@ describe('reassignment', () => {
       tailNumber: replacement.tailNumber,
       previousTailNumber: parties.aircraft.tailNumber,
     });
+  });
+
+  it("does not let an outdated ETA revision undo a colleague's swap", async () => {
+    const parties = await createLinkedOrganizations();
+    const incident = await createIncidentInStatus(parties, 'accepted');
+    await putAssignment(
+      parties.specialist,
+      incident,
+      (await createTestAircraft(parties.company)).id,
+    );
+    const { aircraftId } = incident;
+
+    const response = await createClient(parties.specialist)
+      .put(`/incidents/${incident.id}/assignment`)
+      .send({ aircraftId, expectedAircraftId: aircraftId, etaMinutes: 25 });
+
+    expect(response.body.error.code).toBe('STATUS_CONFLICT');
   });
 
   it('rejects an aircraft that is on another mission', async () => {
@@ -150,6 +168,23 @@ describe('request again', () => {
       company.name,
       'Second Air',
     ]);
+  });
+
+  it('keeps a saved place that was removed after the first request', async () => {
+    const { dispatcher, specialist, agency } = await createLinkedOrganizations();
+    const { id: placeId } = await createTestPlace(agency);
+    const declinedIncident = await createTestIncident(dispatcher, { placeId });
+    await declineIncident(specialist, declinedIncident);
+    await createClient(await createTestUser(agency, 'admin'))
+      .delete(`/places/${placeId}`)
+      .expect(204);
+
+    const nextIncident = await createTestIncident(dispatcher, {
+      placeId,
+      previousIncidentId: declinedIncident.id,
+    });
+
+    expect(nextIncident.place).toEqual(declinedIncident.place);
   });
 
   it('accepts one of two concurrent attempts by teammates', async () => {

@@ -134,3 +134,12 @@ it("counts the organization's own places by kind", async () => {
 
   expect(response.body).toEqual({ landing_zone: 1, hospital: 0 });
 });
+
+it('returns DUPLICATE_RECORD when the same place is added twice', async () => {
+  const { client } = await createAdminClient();
+  await client.post('/places').send(PLACE_INPUT);
+
+  const response = await client.post('/places').send(PLACE_INPUT);
+
+  expect(response.body.error.code).toBe('DUPLICATE_RECORD');
+});

@@ -33,9 +33,14 @@ export type AircraftInput = z.infer<typeof aircraftInputSchema>;
 export const aircraftUpdateSchema = aircraftFieldsSchema.partial().check(basePositionCheck);
 export type AircraftUpdate = z.infer<typeof aircraftUpdateSchema>;
 
-export const positionReportSchema = coordinatesSchema.extend({
-  reportedAt: z.iso.datetime({ offset: true }).optional(),
-});
+export const positionReportSchema = coordinatesSchema
+  .extend({
+    reportedAt: z.iso.datetime({ offset: true }).optional(),
+  })
+  .refine(({ lat, lng }) => lat !== 0 || lng !== 0, {
+    path: ['lat'],
+    message: 'lat and lng are both 0, which a receiver reports without a GPS fix',
+  });
 export type PositionReport = z.infer<typeof positionReportSchema>;
 
 export interface AircraftPosition extends Coordinates {

@@ -24,6 +24,12 @@ export const assignmentSchema = z.object({
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
+/** `expectedAircraftId` keeps an outdated form from undoing a colleague's swap. */
+export const reassignmentSchema = assignmentSchema.extend({
+  expectedAircraftId: idSchema.nullish(),
+});
+export type Reassignment = z.infer<typeof reassignmentSchema>;
+
 export const statusChangeSchema = z.discriminatedUnion('status', [
   assignmentSchema.extend({ status: z.literal('accepted') }),
   z.object({
@@ -35,7 +41,13 @@ export const statusChangeSchema = z.discriminatedUnion('status', [
 ]);
 export type StatusChange = z.infer<typeof statusChangeSchema>;
 
+/** `version` is the version of the incident that the user saw. */
 export const acknowledgementSchema = z.object({ version: z.int32().positive() });
+
+/** A change may name the version that the user saw, so that it acknowledges nothing newer. */
+export const seenVersionSchema = acknowledgementSchema
+  .partial()
+  .transform(({ version }) => version);
 
 export const incidentUpdateSchema = z
   .object({

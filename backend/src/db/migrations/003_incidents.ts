@@ -75,6 +75,13 @@ export const CREATE_INCIDENTS = `
     primary key (incident_id, sequence)
   );
 
+  -- When each assignment of an aircraft ended.
+  create table aircraft_releases (
+    aircraft_id uuid not null references aircraft,
+    released_at timestamptz(3) not null
+  );
+  create index on aircraft_releases (aircraft_id, released_at);
+
   create table pending_acknowledgements (
     incident_id uuid not null references incidents,
     org_id uuid not null references organizations,

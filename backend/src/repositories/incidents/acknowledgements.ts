@@ -37,6 +37,15 @@ export async function deletePendingAcknowledgement(
   return row?.cause;
 }
 
+export async function updateAcknowledgementCause(
+  database: Knex,
+  incidentId: string,
+  orgId: string,
+  cause: AcknowledgementCause,
+): Promise<void> {
+  await database('pendingAcknowledgements').where({ incidentId, orgId }).update({ cause });
+}
+
 /** The conditional UPDATE gives each due row to exactly one server process. */
 export function claimDueAcknowledgements(
   database: Knex,

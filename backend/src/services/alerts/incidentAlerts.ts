@@ -2,18 +2,17 @@ import {
   ALERT_REPEAT_DURATION_MS,
   ALERT_REPEAT_INTERVAL_MS,
   buildAlertPayload,
+  getChangeLabel,
   hasPermission,
-  type IncidentEvent,
 } from '@liftline/domain';
 import { claimDueAcknowledgements } from '../../repositories/incidents/acknowledgements';
-import { selectIncidentRow, type IncidentRow } from '../../repositories/incidents/incidentRows';
+import {
+  selectIncidentRow,
+  type IncidentRow,
+  type TimelineEntry,
+} from '../../repositories/incidents/incidentRows';
 import type { ServiceContext, UserContext } from '../context';
 import { deliverAlert } from './deliverAlert';
-
-const HEADLINES_BY_EVENT_KIND: Partial<Record<IncidentEvent['kind'], string>> = {
-  reassigned: 'ETA updated',
-  details_updated: 'Details updated',
-};
 
 export function sendNewRequestAlert(context: ServiceContext, incident: IncidentRow): Promise<void> {
   return deliverAlert(context, {
@@ -28,13 +27,13 @@ export function sendNewRequestAlert(context: ServiceContext, incident: IncidentR
 export function sendChangeAlert(
   context: UserContext,
   incident: IncidentRow,
-  eventKind: IncidentEvent['kind'],
+  entry: TimelineEntry,
 ): Promise<void> {
   const { actor } = context;
   const { requestingOrgId, transportOrgId } = incident;
   return deliverAlert(context, {
     type: 'status_change',
-    payload: buildAlertPayload('status_change', incident, HEADLINES_BY_EVENT_KIND[eventKind]),
+    payload: buildAlertPayload('status_change', incident, getChangeLabel(entry, incident.mode)),
     orgIds: actor.orgId === requestingOrgId ? [requestingOrgId, transportOrgId] : [requestingOrgId],
     isRecipient: (user) =>
       user.id !== actor.userId &&

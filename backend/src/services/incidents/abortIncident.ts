@@ -7,16 +7,22 @@ export function abortIncident(
   context: UserContext,
   incidentId: string,
   reason: CategorizedReason,
+  seenVersion?: number,
 ): Promise<Incident> {
-  return changeIncident(context, incidentId, 'abortIncident', ({ incident, changedAt }) => ({
-    kind: 'aborted',
-    eventData: { ...reason, tailNumber: incident.tailNumber ?? undefined },
-    columns: {
-      abort: { ...reason, abortedAt: changedAt.toISOString() },
-      aircraftId: null,
-      tailNumber: null,
-      etaMinutes: null,
-      estimatedArrivalAt: null,
-    },
-  }));
+  return changeIncident(
+    context,
+    { incidentId, seenVersion },
+    'abortIncident',
+    ({ incident, changedAt }) => ({
+      kind: 'aborted',
+      eventData: { ...reason, tailNumber: incident.tailNumber ?? undefined },
+      columns: {
+        abort: { ...reason, abortedAt: changedAt.toISOString() },
+        aircraftId: null,
+        tailNumber: null,
+        etaMinutes: null,
+        estimatedArrivalAt: null,
+      },
+    }),
+  );
 }

@@ -6,15 +6,12 @@ import type { UserContext } from '../context';
 import { lockReadableIncident, writeIncidentChange, type LockedIncident } from './changeIncident';
 
 /** Has no effect if nothing awaits the actor's organization, or if it is newer than `seenVersion`. */
-export async function writeAcknowledgement(
-  locked: LockedIncident,
-  seenVersion: number,
-): Promise<void> {
+export async function writeAcknowledgement(locked: LockedIncident): Promise<void> {
   const cause = await deletePendingAcknowledgement(
     locked.transaction,
     locked.incident.id,
     locked.actor.orgId,
-    seenVersion,
+    locked.seenVersion,
   );
   if (cause) {
     await writeIncidentChange(locked, { kind: 'acknowledged', eventData: { cause }, columns: {} });
@@ -27,9 +24,9 @@ export async function acknowledgeIncident(
   seenVersion: number,
 ): Promise<Incident> {
   await database.transaction(async (transaction) => {
-    const locked = await lockReadableIncident(transaction, actor, incidentId);
+    const locked = await lockReadableIncident(transaction, actor, incidentId, seenVersion);
     requirePermission(actor, 'acknowledgeIncident');
-    await writeAcknowledgement(locked, seenVersion);
+    await writeAcknowledgement(locked);
   });
   return selectIncident(database, incidentId);
 }

@@ -2,7 +2,11 @@ import { isActionAllowedInState, type Incident, type IncidentAction } from '@lif
 import type { Knex } from 'knex';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import { ApiError } from '../../errors';
-import { deletePendingAcknowledgement } from '../../repositories/incidents/acknowledgements';
+import { buildAircraftRelease } from '../../repositories/aircraftPositions';
+import {
+  deletePendingAcknowledgement,
+  updateAcknowledgementCause,
+} from '../../repositories/incidents/acknowledgements';
 import {
   selectCommittedIncident,
   selectIncident,
@@ -26,6 +30,8 @@ export interface LockedIncident {
   transaction: Knex.Transaction;
   actor: Actor;
   incident: IncidentRow;
+  /** The version that the actor saw when deciding on the change. */
+  seenVersion: number;
   changedAt: Date;
 }
 
@@ -42,28 +48,35 @@ export async function lockReadableIncident(
   transaction: Knex.Transaction,
   actor: Actor,
   incidentId: string,
+  seenVersion?: number,
 ): Promise<LockedIncident> {
   const incident = requireReadableIncident(
     actor.orgId,
     incidentId,
     await lockIncident(transaction, incidentId),
   );
-  return { transaction, actor, incident, changedAt: new Date() };
+  return {
+    transaction,
+    actor,
+    incident,
+    seenVersion: seenVersion ?? incident.version,
+    changedAt: new Date(),
+  };
 }
 
 /** Writes the change, increments `version` and records the event. */
 export async function writeIncidentChange(
-  { transaction, actor, incident, changedAt }: LockedIncident,
+  { transaction, actor, incident, seenVersion, changedAt }: LockedIncident,
   { columns, ...entry }: IncidentChange,
 ): Promise<IncidentRow> {
   const updatedAt = changedAt.toISOString();
 
-  // Changing an incident acknowledges the event that the actor's organization had not seen.
+  // Changing an incident acknowledges the event that the actor's organization awaited.
   const cause = await deletePendingAcknowledgement(
     transaction,
     incident.id,
     actor.orgId,
-    incident.version,
+    seenVersion,
   );
   if (cause) {
     await insertIncidentEvent(
@@ -72,27 +85,33 @@ export async function writeIncidentChange(
       { ...incident, updatedAt },
       { kind: 'acknowledged', eventData: { cause } },
     );
+  } else if (incident.status === 'requested' && columns.status) {
+    // The request is answered, so what remains unseen is a pin that moved after `seenVersion`.
+    await updateAcknowledgementCause(transaction, incident.id, actor.orgId, 'pin_moved');
   }
 
   const changedColumns = { ...columns, version: incident.version + 1, updatedAt };
   const changedIncident = { ...incident, ...changedColumns };
-  await recordIncidentEvent(transaction, actor, changedIncident, entry, [
-    buildIncidentUpdate(transaction, incident.id, changedColumns),
-  ]);
+  const writes = [buildIncidentUpdate(transaction, incident.id, changedColumns)];
+  const { aircraftId } = incident;
+  if (aircraftId && (changedIncident.closedAt || changedIncident.aircraftId !== aircraftId)) {
+    writes.push(buildAircraftRelease(transaction, aircraftId, updatedAt));
+  }
+  await recordIncidentEvent(transaction, actor, changedIncident, entry, writes);
   return changedIncident;
 }
 
 /** Locks the incident, checks `action` against the actor and the state, and applies the plan. */
 export async function changeIncident(
   context: UserContext,
-  incidentId: string,
+  { incidentId, seenVersion }: { incidentId: string; seenVersion: number | undefined },
   action: IncidentAction,
   planChange: ChangePlanner,
 ): Promise<Incident> {
   const { database, actor } = context;
 
   async function applyChange(transaction: Knex.Transaction) {
-    const locked = await lockReadableIncident(transaction, actor, incidentId);
+    const locked = await lockReadableIncident(transaction, actor, incidentId, seenVersion);
     requirePermission(actor, action);
     const { status, abort } = locked.incident;
     if (!isActionAllowedInState(locked.incident, action)) {
@@ -102,9 +121,7 @@ export async function changeIncident(
       );
     }
     const change = await planChange(locked);
-    return (
-      change && { eventKind: change.kind, incident: await writeIncidentChange(locked, change) }
-    );
+    return change && { change, incident: await writeIncidentChange(locked, change) };
   }
 
   const result = await database.transaction(applyChange).catch((error: unknown) => {
@@ -120,6 +137,6 @@ export async function changeIncident(
     return await selectCommittedIncident(database, incidentId, result.incident.version);
   } finally {
     // The alert's queries start after the read, so that they do not delay the socket event.
-    void sendChangeAlert(context, result.incident, result.eventKind);
+    void sendChangeAlert(context, result.incident, result.change);
   }
 }

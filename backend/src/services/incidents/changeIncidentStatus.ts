@@ -47,8 +47,12 @@ export function changeIncidentStatus(
   context: UserContext,
   incidentId: string,
   change: StatusChange,
+  seenVersion?: number,
 ): Promise<Incident> {
-  return changeIncident(context, incidentId, getStatusAction(change.status), (locked) =>
-    planStatusChange(locked, change),
+  return changeIncident(
+    context,
+    { incidentId, seenVersion },
+    getStatusAction(change.status),
+    (locked) => planStatusChange(locked, change),
   );
 }

@@ -58,10 +58,16 @@ async function storeRequest(
       transportOrgId: 'Choose a transport company that is linked to your organization',
     });
   }
-  const location = await resolveRequestLocation(transaction, actor.orgId, request);
+
   const previous = request.previousIncidentId
     ? await supersedeIncident(transaction, actor, request.previousIncidentId)
     : undefined;
+  const location = await resolveRequestLocation(
+    transaction,
+    actor.orgId,
+    request,
+    previous?.places,
+  );
 
   const now = new Date();
   const incident = await insertIncident(transaction, {
@@ -110,7 +116,7 @@ export async function createIncident(
     void sendNewRequestAlert(context, createdIncident);
   }
   if (cancelledIncident) {
-    void sendChangeAlert(context, cancelledIncident, 'status');
+    void sendChangeAlert(context, cancelledIncident, { kind: 'status', eventData: {} });
   }
   return {
     incident: await selectIncident(database, incidentId),

@@ -11,7 +11,12 @@ import { createValidationError } from '../../errors';
 import type { IncidentColumns, IncidentRow } from '../../repositories/incidents/incidentRows';
 import { findVisiblePlace } from '../../repositories/places';
 
-type PlaceIdField = 'placeId' | 'sendingHospitalId' | 'receivingHospitalId';
+const PLACE_LABELS = {
+  placeId: 'saved place',
+  sendingHospitalId: 'sending hospital',
+  receivingHospitalId: 'receiving hospital',
+};
+type PlaceIdField = keyof typeof PLACE_LABELS;
 
 const INAPPLICABLE_FIELDS: Record<IncidentType, (keyof IncidentUpdate)[]> = {
   scene: [
@@ -37,7 +42,9 @@ async function copySavedPlace(
   }
   const place = await findVisiblePlace(database, orgId, placeId);
   if (!place) {
-    throw createValidationError({ [field]: 'This saved place is not available. Choose another.' });
+    throw createValidationError({
+      [field]: `The ${PLACE_LABELS[field]} is no longer listed. Choose it again.`,
+    });
   }
   if (field !== 'placeId' && place.kind !== 'hospital') {
     throw createValidationError({ [field]: 'Choose a hospital' });
@@ -65,16 +72,23 @@ export async function resolveRequestLocation(
   database: Knex,
   orgId: string,
   request: IncidentRequest,
+  previousPlaces: (NamedLocation | null)[] = [],
 ): Promise<IncidentColumns> {
+  // A repeated request keeps the previous incident's copy, even of a place that was removed since.
+  async function resolvePlace(body: Partial<Record<PlaceIdField, string>>, field: PlaceIdField) {
+    const previousPlace = previousPlaces.find(
+      (place) => place?.id !== undefined && place.id === body[field],
+    );
+    return previousPlace ?? copySavedPlace(database, orgId, body, field);
+  }
+
   if (request.type === 'scene') {
     const { lat, lng, address } = request;
-    return { lat, lng, address, place: await copySavedPlace(database, orgId, request, 'placeId') };
+    return { lat, lng, address, place: await resolvePlace(request, 'placeId') };
   }
   return buildTransferColumns(
-    request.sendingHospital ??
-      (await copySavedPlace(database, orgId, request, 'sendingHospitalId')),
-    request.receivingHospital ??
-      (await copySavedPlace(database, orgId, request, 'receivingHospitalId')),
+    request.sendingHospital ?? (await resolvePlace(request, 'sendingHospitalId')),
+    request.receivingHospital ?? (await resolvePlace(request, 'receivingHospitalId')),
   );
 }
 

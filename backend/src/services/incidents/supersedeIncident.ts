@@ -1,4 +1,10 @@
-import { isFinalStatus, isTurnedDown, listCarriedTurndowns, type Turndown } from '@liftline/domain';
+import {
+  isFinalStatus,
+  isTurnedDown,
+  listCarriedTurndowns,
+  type NamedLocation,
+  type Turndown,
+} from '@liftline/domain';
 import type { Knex } from 'knex';
 import { ApiError, createValidationError } from '../../errors';
 import { selectIncident } from '../../repositories/incidents/incidentDetails';
@@ -15,13 +21,17 @@ import { planStatusChange } from './changeIncidentStatus';
 
 /**
  * Prepares "Request again": cancels the previous incident if it is aborted and still open,
- * acknowledges it otherwise, and returns the turndowns that the new request carries.
+ * acknowledges it otherwise, and returns the turndowns and places that the new request carries.
  */
 export async function supersedeIncident(
   transaction: Knex.Transaction,
   actor: Actor,
   previousIncidentId: string,
-): Promise<{ turndowns: Turndown[]; cancelledIncident?: IncidentRow }> {
+): Promise<{
+  turndowns: Turndown[];
+  places: (NamedLocation | null)[];
+  cancelledIncident?: IncidentRow;
+}> {
   const incident = await lockIncident(transaction, previousIncidentId);
   if (incident?.requestingOrgId !== actor.orgId) {
     throw createValidationError({ previousIncidentId: 'Choose an incident of your organization' });
@@ -41,9 +51,16 @@ export async function supersedeIncident(
   }
 
   const turndowns = listCarriedTurndowns(details);
-  const locked = { transaction, actor, incident, changedAt: new Date() };
+  const places = [incident.place, incident.sendingHospital, incident.receivingHospital];
+  const locked = {
+    transaction,
+    actor,
+    incident,
+    seenVersion: incident.version,
+    changedAt: new Date(),
+  };
   if (isFinalStatus(incident.status)) {
-    await writeAcknowledgement(locked, incident.version);
+    await writeAcknowledgement(locked);
     // nextIncidentId is derived from the new request, and clients accept it only in a newer version.
     const version = await incrementIncidentVersion(transaction, incident.id);
     await publishNotification(transaction, {
@@ -52,8 +69,8 @@ export async function supersedeIncident(
       incidentId: incident.id,
       version,
     });
-    return { turndowns };
+    return { turndowns, places };
   }
   const cancellation = await planStatusChange(locked, { status: 'cancelled' });
-  return { turndowns, cancelledIncident: await writeIncidentChange(locked, cancellation) };
+  return { turndowns, places, cancelledIncident: await writeIncidentChange(locked, cancellation) };
 }

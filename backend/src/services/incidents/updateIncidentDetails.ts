@@ -30,10 +30,11 @@ export function updateIncidentDetails(
   context: UserContext,
   incidentId: string,
   update: IncidentUpdate,
+  seenVersion?: number,
 ): Promise<Incident> {
   return changeIncident(
     context,
-    incidentId,
+    { incidentId, seenVersion },
     'updateIncidentDetails',
     async ({ transaction, actor, incident }) => {
       const columns = {

@@ -8,13 +8,14 @@ import type {
 } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { acquireAdvisoryLock } from '../../db/locks';
-import { createNotFoundError } from '../../errors';
+import { ApiError, createNotFoundError } from '../../errors';
 import {
   deletePlaceRow,
   findVisiblePlace,
   insertPlace,
   selectPlaceCounts,
   selectPlacePage,
+  selectSavedIndexes,
   updatePlace,
 } from '../../repositories/places';
 import { buildNameOrAddressQuery } from '../../search/searchTerms';
@@ -45,9 +46,15 @@ export function countPlaces({ database, actor }: UserContext): Promise<PlaceCoun
 }
 
 export function createPlace(context: UserContext, input: PlaceInput): Promise<Place> {
-  return runPlacesTransaction(context, (transaction) =>
-    insertPlace(transaction, { ...input, orgId: context.actor.orgId }),
-  );
+  const { orgId } = context.actor;
+  return runPlacesTransaction(context, async (transaction) => {
+    if ((await selectSavedIndexes(transaction, orgId, [input])).length > 0) {
+      throw new ApiError('DUPLICATE_RECORD', 'A place with this kind, name and position exists', {
+        name: 'This place is already saved',
+      });
+    }
+    return insertPlace(transaction, { ...input, orgId });
+  });
 }
 
 export function changePlace(
