@@ -16,9 +16,9 @@ export type Notification =
   | { kind: 'alert'; userId: string; alert: Alert };
 
 function buildNotifyQuery(database: Knex, notifications: Notification[]) {
-  const payloads = notifications.map((notification) => JSON.stringify(notification));
+  const payloads = JSON.stringify(notifications);
   return database.select(
-    database.raw('pg_notify(?, unnest(?::text[]))', [NOTIFICATION_CHANNEL, payloads]),
+    database.raw('pg_notify(?, json_array_elements(?)::text)', [NOTIFICATION_CHANNEL, payloads]),
   );
 }
 
