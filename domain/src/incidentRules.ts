@@ -66,6 +66,14 @@ export function isTurnedDown({ status, abort }: IncidentState): boolean {
   return status === 'declined' || abort !== null;
 }
 
+export function canRepeatRequest(principal: Principal, incident: Incident): boolean {
+  return (
+    isTurnedDown(incident) &&
+    !incident.nextIncidentId &&
+    hasPermission(principal, getCreateAction(incident.type))
+  );
+}
+
 /** Returns the decline or abort of the incident's own company. */
 export function getCompanyTurndown(incident: Incident): Turndown | undefined {
   const category = incident.abort?.category ?? incident.declineCategory;

@@ -9,7 +9,13 @@ import type { PagedData } from './pagedQuery';
 export const QUERY_CACHE_KEY = 'queryCache';
 
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60_000;
-const PERSISTED_KEY_ROOTS: unknown[] = ['incidents', 'messages', 'fleet', 'transportCompanies'];
+const PERSISTED_KEY_ROOTS: unknown[] = [
+  'incidents',
+  'messages',
+  'fleet',
+  'transportCompanies',
+  'basePlaces',
+];
 // Android reads at most 2 MB from one AsyncStorage entry.
 const MAX_PERSISTED_CHARACTERS = 1_500_000;
 

@@ -7,6 +7,7 @@ export const queryKeys = {
   transportCompanies: ['transportCompanies'],
   organizationLinks: ['organizationLinks'],
   fleet: ['fleet'],
+  basePlaces: ['basePlaces'],
   incidents: {
     all: ['incidents'],
     active: ['incidents', 'active'],

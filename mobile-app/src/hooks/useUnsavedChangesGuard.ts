@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useConfirmation } from '@/providers/DialogHost';
 
@@ -29,9 +29,11 @@ export function useUnsavedChangesGuard({
     void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
+  // goBack closes the top screen, which is another one if an alert was opened meanwhile.
+  const shouldClose = useIsFocused() && isDone;
   useEffect(() => {
-    if (isDone) {
+    if (shouldClose) {
       navigation.goBack();
     }
-  }, [isDone, navigation]);
+  }, [shouldClose, navigation]);
 }

@@ -9,6 +9,7 @@ import { createConnectionStore, openFreshnessStore } from '@/store/connectionSto
 import { openDraftStore } from '@/store/draftStore';
 import { openMessageQueueStore } from '@/store/messageQueueStore';
 import type { ActiveSession, SessionEndReason } from '@/store/sessionStore';
+import { openUnconfirmedChangeStore } from '@/store/unconfirmedChangeStore';
 import { createUserStorage } from '@/store/userStorage';
 import type { AppScope } from './appScope';
 import { useRequiredContext } from './useRequiredContext';
@@ -35,10 +36,17 @@ export async function openUserScope(
     }),
   );
 
-  const [stopPersistingCache, draftStore, messageQueueStore, freshnessStore] = await Promise.all([
+  const [
+    stopPersistingCache,
+    draftStore,
+    messageQueueStore,
+    unconfirmedChangeStore,
+    freshnessStore,
+  ] = await Promise.all([
     persistCache(queryClient, storage),
     openDraftStore(storage),
     openMessageQueueStore(storage),
+    openUnconfirmedChangeStore(storage),
     openFreshnessStore(storage),
   ]);
 
@@ -98,6 +106,7 @@ export async function openUserScope(
     queryClient,
     draftStore,
     messageQueueStore,
+    unconfirmedChangeStore,
     freshnessStore,
     connectionStore: createConnectionStore(),
     endSession,

@@ -27,6 +27,8 @@ export interface RequestValues {
   pin: Pin | null;
   address: string;
   isAddressTyped: boolean;
+  /** The pin that `address` was sent with. The address may have been typed, so it is kept nearby. */
+  sentPin?: Coordinates;
   sendingHospital: NamedLocation | null;
   receivingHospital: NamedLocation | null;
   stakeholder: Stakeholder;
@@ -43,7 +45,7 @@ export interface RequestValues {
   transfer: Transfer;
   turndown: { isReported: boolean; category: ReasonCategory | ''; reason: string };
   /** Set by "Request again". */
-  previousIncident: { id: string; turndowns: Turndown[] } | null;
+  previousIncident: { id: string; turndowns: Turndown[]; wasPatientLoaded: boolean } | null;
 }
 
 export type RequestStep = 1 | 2 | 3 | 4;
@@ -52,6 +54,7 @@ export interface Draft {
   clientId: string;
   step: RequestStep;
   payload: RequestValues;
+  createdAt: string;
   savedAt: string;
   /** True from the send until its outcome is known. The request may exist meanwhile. */
   isLocked: boolean;

@@ -62,8 +62,10 @@ export const REQUEST_FIELD_LABELS: Record<string, string | undefined> = {
   'transfer.transferNotes': 'Transfer notes',
 };
 
-export function getVehicleLabel(mode: TransportMode): string {
-  return mode === 'ground' ? 'Vehicle' : 'Aircraft';
+export const THREAD_LABELS = { transport: 'Transport team', team: 'My team' };
+
+export function getSiteNotesLabel(mode: TransportMode): string {
+  return mode === 'ground' ? 'Access notes' : 'LZ notes';
 }
 
 export interface Option<Value extends string> {

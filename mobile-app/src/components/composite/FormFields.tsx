@@ -43,6 +43,12 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
+export function FormNameField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return <FormTextField autoCapitalize="words" autoComplete="off" autoCorrect={false} {...props} />;
+}
+
 export function FormEmailField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ) {

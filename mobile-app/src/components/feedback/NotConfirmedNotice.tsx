@@ -7,16 +7,24 @@ import { Notice } from './Notice';
 interface NotConfirmedNoticeProps {
   /** The organization that may not have received the action. */
   recipient: OrganizationContact | undefined;
+  subject?: string;
   onRetry: () => void;
+  onDismiss?: () => void;
 }
 
-export function NotConfirmedNotice({ recipient, onRetry }: NotConfirmedNoticeProps) {
+export function NotConfirmedNotice({
+  recipient,
+  subject = 'this',
+  onRetry,
+  onDismiss,
+}: NotConfirmedNoticeProps) {
   const callPhone = useCallPhone();
   return (
     <Notice
       tone="danger"
       title="Not confirmed"
-      message={`${recipient?.name ?? 'The comm center'} may not have received this. Retrying is safe.`}
+      message={`${recipient?.name ?? 'The comm center'} may not have received ${subject}. Retrying is safe.`}
+      action={onDismiss && { label: 'Dismiss', onPress: onDismiss }}
     >
       <Row>
         <Button grow isCompact variant="danger" icon="refresh" label="Retry" onPress={onRetry} />

@@ -13,6 +13,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Blocks presses without changing the look. */
+  ignoresPresses?: boolean;
   /** Shares the width of a row equally, or in proportion to the labels with `byLabel`. */
   grow?: boolean | 'byLabel';
   style?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function Button({
   isCompact,
   isLoading = false,
   isDisabled = false,
+  ignoresPresses = false,
   grow,
   style,
 }: ButtonProps) {
@@ -45,7 +48,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || ignoresPresses}
       onPress={onPress}
       style={[
         styles.button,

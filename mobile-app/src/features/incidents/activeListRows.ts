@@ -1,5 +1,5 @@
-import type { Incident } from '@liftline/domain';
-import { findPendingAcknowledgement } from './incidentCache';
+import { isTurnedDown, type Incident } from '@liftline/domain';
+import { findPendingAcknowledgement } from './findAcknowledgement';
 
 const SECTION_TITLES = ['Pending', 'Needs attention', 'In progress'] as const;
 type SectionTitle = (typeof SECTION_TITLES)[number];
@@ -11,7 +11,7 @@ function getSectionTitle(incident: Incident, orgId: string): SectionTitle {
   if (incident.status === 'requested' && !isRequester) {
     return 'Pending';
   }
-  return findPendingAcknowledgement(incident, orgId) || (incident.abort && isRequester)
+  return findPendingAcknowledgement(incident, orgId) || (isTurnedDown(incident) && isRequester)
     ? 'Needs attention'
     : 'In progress';
 }

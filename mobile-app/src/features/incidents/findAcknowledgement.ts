@@ -1,4 +1,9 @@
-import { getAcknowledgementCause, type Incident, type IncidentEvent } from '@liftline/domain';
+import {
+  getAcknowledgementCause,
+  type Incident,
+  type IncidentEvent,
+  type PendingAcknowledgement,
+} from '@liftline/domain';
 
 /** Returns the other organization's first acknowledgement after `event`, if `event` needed one. */
 export function findAcknowledgement(
@@ -11,4 +16,11 @@ export function findAcknowledgement(
   return events
     .slice(events.indexOf(event))
     .find(({ kind, byOrgId }) => kind === 'acknowledged' && byOrgId !== event.byOrgId);
+}
+
+export function findPendingAcknowledgement(
+  incident: Incident,
+  orgId: string,
+): PendingAcknowledgement | undefined {
+  return incident.pendingAcknowledgements.find((pending) => pending.orgId === orgId);
 }

@@ -1,19 +1,8 @@
-import {
-  isFinalStatus,
-  type AircraftPositionEvent,
-  type Incident,
-  type PendingAcknowledgement,
-} from '@liftline/domain';
+import { isFinalStatus, type AircraftPositionEvent, type Incident } from '@liftline/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { flattenPages, type PagedData } from '@/api/pagedQuery';
 import { queryKeys } from '@/api/queryKeys';
-
-export function findPendingAcknowledgement(
-  incident: Incident,
-  orgId: string,
-): PendingAcknowledgement | undefined {
-  return incident.pendingAcknowledgements.find((pending) => pending.orgId === orgId);
-}
+import { findPendingAcknowledgement } from './findAcknowledgement';
 
 function applyPosition(
   incident: Incident,
@@ -35,13 +24,12 @@ function applyPosition(
  * later position is kept whichever copy holds it.
  */
 function pickNewerIncident(cached: Incident | undefined, incoming: Incident): Incident {
-  if (cached && cached.version > incoming.version) {
-    return cached;
-  }
-  const aircraft = cached?.aircraft;
+  const [newer, older] =
+    cached && cached.version > incoming.version ? [cached, incoming] : [incoming, cached];
+  const aircraft = older?.aircraft;
   return aircraft?.position
-    ? applyPosition(incoming, { aircraftId: aircraft.id, ...aircraft.position })
-    : incoming;
+    ? applyPosition(newer, { aircraftId: aircraft.id, ...aircraft.position })
+    : newer;
 }
 
 /** Returns `activeList` with `incoming` added, replaced or removed. Other items keep their identity. */

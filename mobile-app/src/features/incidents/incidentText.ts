@@ -62,9 +62,14 @@ export function countReachedStatuses(incident: Incident): number {
   return Math.max(...incident.events.map((event) => getMissionStatusIndex(event.status))) + 1;
 }
 
+export function wasPatientLoaded(incident: Incident): boolean {
+  return incident.events.some((event) => event.status === 'patient_loaded');
+}
+
 export function formatTurnedDownHeadline(incident: Incident): string {
-  const isPatientLoaded = incident.events.some((event) => event.status === 'patient_loaded');
-  return isPatientLoaded ? 'Aborted with the patient on board' : 'Transport is not coming';
+  return wasPatientLoaded(incident)
+    ? 'Aborted with the patient on board'
+    : 'Transport is not coming';
 }
 
 export function formatIncidentLocation(incident: Incident): string {

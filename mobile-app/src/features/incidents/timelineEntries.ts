@@ -1,4 +1,5 @@
 import {
+  getChangeLabel,
   getMissionStatusIndex,
   getStatusLabel,
   isFinalStatus,
@@ -8,7 +9,7 @@ import {
 } from '@liftline/domain';
 import { joinParts } from '@/utils/formatText';
 import { formatClockTime, formatMinutes } from '@/utils/formatTime';
-import { CATEGORY_LABELS, getVehicleLabel, REQUEST_FIELD_LABELS } from '@/utils/labels';
+import { CATEGORY_LABELS, REQUEST_FIELD_LABELS } from '@/utils/labels';
 import { findAcknowledgement } from './findAcknowledgement';
 
 export interface TimelineEntry {
@@ -46,27 +47,17 @@ function getEventHeading(
   incident: Incident,
   event: IncidentEvent,
 ): Pick<TimelineEntry, 'state' | 'title'> {
-  switch (event.kind) {
-    case 'aborted':
-      return { state: 'failed', title: 'Aborted' };
-    case 'reassigned':
-      return {
-        state: 'note',
-        title: event.eventData.previousTailNumber
-          ? `${getVehicleLabel(incident.mode)} swapped`
-          : 'ETA revised',
-      };
-    case 'details_updated':
-      return {
-        state: 'note',
-        title: event.eventData.changedFields?.includes('pin') ? 'Pin moved' : 'Details updated',
-      };
-    default:
-      return {
-        state: getStatusState(incident, event),
-        title: getStatusLabel(event.status, incident.mode),
-      };
+  const changeLabel = getChangeLabel(event, incident.mode);
+  if (changeLabel) {
+    return { state: 'note', title: changeLabel };
   }
+  if (event.kind === 'aborted') {
+    return { state: 'failed', title: 'Aborted' };
+  }
+  return {
+    state: getStatusState(incident, event),
+    title: getStatusLabel(event.status, incident.mode),
+  };
 }
 
 /** Lists what has happened, then the statuses still to come. An acknowledgement is shown on its event. */

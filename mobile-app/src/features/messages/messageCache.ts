@@ -5,8 +5,6 @@ import { createPagedQueryOptions, flattenPages, type PagedData } from '@/api/pag
 import { restartQueries } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 
-export const THREAD_LABELS = { transport: 'Transport team', team: 'My team' };
-
 export function isSameThread(first: ThreadReference, second: ThreadReference): boolean {
   return first.incidentId === second.incidentId && first.thread === second.thread;
 }

@@ -3,7 +3,7 @@ import {
   userInvitationSchema,
   type InvitedUser,
 } from '@liftline/domain';
-import { FormEmailField, FormPickerField, FormTextField } from '@/components/composite/FormFields';
+import { FormEmailField, FormNameField, FormPickerField } from '@/components/composite/FormFields';
 import { SubmitButton } from '@/components/composite/SubmitButton';
 import { Sheet } from '@/components/layout/Sheet';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -32,16 +32,7 @@ export function InvitationSheet({ onInvited, onClose }: InvitationSheetProps) {
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        isRequired
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-      />
+      <FormNameField control={control} name="name" label="Name" isRequired returnKeyType="next" />
       <FormEmailField control={control} name="email" label="Email" isRequired autoComplete="off" />
       <FormPickerField
         control={control}

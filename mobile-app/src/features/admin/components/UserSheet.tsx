@@ -5,7 +5,7 @@ import {
   type User,
 } from '@liftline/domain';
 import { hasErrorCode } from '@/api/ApiError';
-import { FormPickerField, FormTextField } from '@/components/composite/FormFields';
+import { FormNameField, FormPickerField } from '@/components/composite/FormFields';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Notice } from '@/components/feedback/Notice';
 import { Row } from '@/components/layout/Flex';
@@ -69,15 +69,7 @@ export function UserSheet({ user, onClose }: UserSheetProps) {
       ) : (
         <ErrorNotice error={resend.error} onRetry={resendInvitation} />
       )}
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        isRequired
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormNameField control={control} name="name" label="Name" isRequired />
       <FormPickerField
         control={control}
         name="role"

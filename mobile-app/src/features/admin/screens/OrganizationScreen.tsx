@@ -1,5 +1,5 @@
 import { coordinatesSchema, organizationSettingsSchema } from '@liftline/domain';
-import { FormPhoneField, FormTextField } from '@/components/composite/FormFields';
+import { FormNameField, FormPhoneField } from '@/components/composite/FormFields';
 import { ListRow } from '@/components/composite/ListRow';
 import { SubmitButton } from '@/components/composite/SubmitButton';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
@@ -97,15 +97,7 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
       }
     >
       <Card>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          isRequired
-          autoCapitalize="words"
-          autoComplete="off"
-          returnKeyType="next"
-        />
+        <FormNameField control={control} name="name" label="Name" isRequired returnKeyType="next" />
         <FormPhoneField
           control={control}
           name="dispatchPhone"

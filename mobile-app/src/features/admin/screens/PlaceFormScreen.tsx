@@ -1,6 +1,6 @@
 import { coordinatesSchema, placeInputSchema } from '@liftline/domain';
 import { z } from 'zod';
-import { FormPickerField, FormTextField } from '@/components/composite/FormFields';
+import { FormNameField, FormPickerField, FormTextField } from '@/components/composite/FormFields';
 import { SubmitButton } from '@/components/composite/SubmitButton';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Screen } from '@/components/layout/Screen';
@@ -81,14 +81,7 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
       }
     >
       <Card>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          isRequired
-          autoCapitalize="words"
-          autoComplete="off"
-        />
+        <FormNameField control={control} name="name" label="Name" isRequired />
         <FormPickerField
           control={control}
           name="kind"

@@ -6,6 +6,7 @@ import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useAppNavigation, type SignedInRoutes } from '@/navigation/routes';
 import { useAdapters } from '@/providers/appScope';
 import { useToast } from '@/providers/ToastHost';
+import { useMissedAlerts } from './useMissedAlerts';
 
 /** Presents the alerts that arrive over the socket, and opens the one that the user taps. */
 export function useAlertDelivery(): void {
@@ -32,9 +33,14 @@ export function useAlertDelivery(): void {
     }
   }
 
+  function raiseAlert(alert: Alert) {
+    presentAlert(alert).catch((error: Error) => crashReporter.recordError(error));
+  }
+
+  useMissedAlerts(raiseAlert);
   useSocketEvent('alert:new', (alert) => {
     if (AppState.currentState === 'background' || !isThreadOpen(alert)) {
-      presentAlert(alert).catch((error: Error) => crashReporter.recordError(error));
+      raiseAlert(alert);
     }
   });
 

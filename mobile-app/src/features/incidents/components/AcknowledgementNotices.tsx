@@ -5,15 +5,15 @@ import {
 } from '@liftline/domain';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useClock } from '@/hooks/useClock';
 import { usePermission } from '@/hooks/usePermission';
 import { useSession } from '@/providers/userScope';
-import { formatClockTime, getElapsedSeconds } from '@/utils/formatTime';
+import { formatClockTime } from '@/utils/formatTime';
 import { formatPhone } from '@/utils/phone';
-import { findAcknowledgement } from '../findAcknowledgement';
+import { findAcknowledgement, findPendingAcknowledgement } from '../findAcknowledgement';
 import { useAcknowledgement } from '../hooks/useIncidentActions';
-import { findPendingAcknowledgement } from '../incidentCache';
 import { ACKNOWLEDGEMENT_LABELS, getOtherOrganization } from '../incidentText';
 import { ActionFailure } from './ActionFailure';
 
@@ -22,13 +22,23 @@ interface PendingNoticeProps {
   pending: PendingAcknowledgement;
 }
 
-const CALL_PROMPT_SECONDS = 60;
+interface WaitingNoticeProps {
+  title: string;
+  message: string;
+  icon: IconName;
+  /** From this time on, the notice turns red and offers a call to `phone`. */
+  overdueAt: number;
+  phone: string;
+}
+
+const UNSEEN_TIMEOUT_MS = 60_000;
+const UNANSWERED_TIMEOUT_MS = 180_000;
 
 function AcknowledgeNotice({ incident, pending }: PendingNoticeProps) {
-  const acknowledgement = useAcknowledgement(incident.id);
+  const acknowledgement = useAcknowledgement();
   const canAcknowledge = usePermission('acknowledgeIncident');
   const sender = getOtherOrganization(incident, pending.orgId);
-  const acknowledgeEvent = () => acknowledgement.mutate(incident.version);
+  const acknowledgeEvent = () => acknowledgement.mutate(incident);
 
   return (
     <>
@@ -53,29 +63,38 @@ function AcknowledgeNotice({ incident, pending }: PendingNoticeProps) {
   );
 }
 
-function NotSeenNotice({ incident, pending }: PendingNoticeProps) {
+function WaitingNotice({ overdueAt, phone, ...noticeProps }: WaitingNoticeProps) {
   const callPhone = useCallPhone();
-  const { name, dispatchPhone } = getOtherOrganization(incident, useSession().orgId);
-  const isOverdue = useClock(
-    (now) => getElapsedSeconds(pending.createdAt, now) >= CALL_PROMPT_SECONDS,
-  );
-
+  const isOverdue = useClock((now) => now >= overdueAt);
   return (
-    <Notice
-      tone={isOverdue ? 'danger' : 'warning'}
-      icon="eye-off"
-      title="Not seen yet"
-      message={`Nobody at ${name} has opened the ${ACKNOWLEDGEMENT_LABELS[pending.cause].toLowerCase()}.`}
-    >
+    <Notice tone={isOverdue ? 'danger' : 'warning'} {...noticeProps}>
       {isOverdue && (
         <Button
           variant="danger"
           icon="call"
-          label={`Call ${formatPhone(dispatchPhone)}`}
-          onPress={() => callPhone(dispatchPhone)}
+          label={`Call ${formatPhone(phone)}`}
+          onPress={() => callPhone(phone)}
         />
       )}
     </Notice>
+  );
+}
+
+/** A seen request is not an accepted one, so it never gets the color of success. */
+function SeenNotice({ incident, seenAt }: { incident: Incident; seenAt: string }) {
+  const { name, dispatchPhone } = getOtherOrganization(incident, useSession().orgId);
+  const message = `Seen ${formatClockTime(seenAt)} by ${name}`;
+  const awaitsAnswer = !usePermission('acceptIncident') && incident.status === 'requested';
+  return awaitsAnswer ? (
+    <WaitingNotice
+      icon="eye"
+      title="Not accepted yet"
+      message={message}
+      overdueAt={Date.parse(incident.createdAt) + UNANSWERED_TIMEOUT_MS}
+      phone={dispatchPhone}
+    />
+  ) : (
+    <Notice tone="success" icon="eye" message={message} />
   );
 }
 
@@ -94,14 +113,16 @@ export function AcknowledgementNotices({ incident }: { incident: Incident }) {
   return (
     <>
       {ownPending && <AcknowledgeNotice incident={incident} pending={ownPending} />}
-      {otherPending && <NotSeenNotice incident={incident} pending={otherPending} />}
-      {acknowledgement && (
-        <Notice
-          tone="success"
-          icon="eye"
-          message={`Seen ${formatClockTime(acknowledgement.at)} by ${otherOrganization.name}`}
+      {otherPending && (
+        <WaitingNotice
+          icon="eye-off"
+          title="Not seen yet"
+          message={`Nobody at ${otherOrganization.name} has opened the ${ACKNOWLEDGEMENT_LABELS[otherPending.cause].toLowerCase()}.`}
+          overdueAt={Date.parse(otherPending.createdAt) + UNSEEN_TIMEOUT_MS}
+          phone={otherOrganization.dispatchPhone}
         />
       )}
+      {acknowledgement && <SeenNotice incident={incident} seenAt={acknowledgement.at} />}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import {
   assignmentSchema,
   getRemainingEtaMinutes,
+  getVehicleLabel,
   MAX_ETA_MINUTES,
   type AircraftOffer,
+  type Assignment,
   type Incident,
 } from '@liftline/domain';
 import { useState } from 'react';
@@ -11,16 +13,15 @@ import { z } from 'zod';
 import { OptionCard } from '@/components/composite/OptionCard';
 import { Column, Row } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { ClockText } from '@/components/ui/ClockText';
+import { GuardedButton } from '@/components/ui/GuardedButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatTravelDistance, joinParts } from '@/utils/formatText';
 import { formatClockTime, formatMinutes } from '@/utils/formatTime';
-import { getVehicleLabel } from '@/utils/labels';
-import { useAssignment } from '../hooks/useIncidentActions';
+import { useIncidentChange } from '../hooks/useIncidentActions';
 import { ActionFailure } from './ActionFailure';
 
 interface AssignmentFormProps {
@@ -58,7 +59,16 @@ function buildOfferValues(incident: Incident, offer: AircraftOffer | undefined) 
 }
 
 export function AssignmentForm({ incident, offers, onAssigned }: AssignmentFormProps) {
-  const assignment = useAssignment(incident, onAssigned);
+  // The sheet covers the incident, so the user has seen no version after this one.
+  const [{ version, aircraftId: expectedAircraftId }] = useState(incident);
+  const assignment = useIncidentChange(
+    incident,
+    (values: Assignment) =>
+      incident.status === 'requested'
+        ? { kind: 'status', body: { ...values, status: 'accepted' }, version }
+        : { kind: 'reassigned', body: { ...values, expectedAircraftId }, version },
+    onAssigned,
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   const { form, control, submitForm, formError } = useSchemaForm({
     schema: assignmentFormSchema,
@@ -89,7 +99,9 @@ export function AssignmentForm({ incident, offers, onAssigned }: AssignmentFormP
             title={offer.aircraft.tailNumber}
             subtitle={describeOffer(offer)}
             isSelected={offer === selectedOffer}
-            onSelect={() => form.reset(buildOfferValues(incident, offer))}
+            onSelect={() =>
+              offer !== selectedOffer && form.reset(buildOfferValues(incident, offer))
+            }
           />
         ))}
       </Column>
@@ -128,7 +140,7 @@ export function AssignmentForm({ incident, offers, onAssigned }: AssignmentFormP
           Your choice is no longer available. Choose another.
         </AppText>
       )}
-      <Button
+      <GuardedButton
         label={selectedOffer ? `${verb} with ${selectedOffer.aircraft.tailNumber}` : verb}
         isDisabled={!selectedOffer || !eta.success}
         isLoading={assignment.isPending}

@@ -1,5 +1,7 @@
 import {
   formatTypeAndMode,
+  getIncidentStateLabel,
+  getVehicleLabel,
   listAircraftOffers,
   MODE_LABELS,
   type Incident,
@@ -9,8 +11,8 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Sheet } from '@/components/layout/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { joinParts } from '@/utils/formatText';
-import { getVehicleLabel } from '@/utils/labels';
 import { useFleet } from '../hooks/useFleet';
+import { useNearbyIncident } from '../hooks/useNearbyIncident';
 import { formatIncidentLocation, formatPatientSummary } from '../incidentText';
 import { AssignmentForm } from './AssignmentForm';
 import { TurndownNotices } from './TurndownNotices';
@@ -22,6 +24,7 @@ interface AssignmentSheetProps {
 
 export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
   const fleetQuery = useFleet();
+  const nearbyIncident = useNearbyIncident(incident, incident.id);
   const offers = fleetQuery.data && listAircraftOffers(fleetQuery.data, incident);
   const vehicleName =
     `${MODE_LABELS[incident.mode]} ${getVehicleLabel(incident.mode)}`.toLowerCase();
@@ -36,6 +39,12 @@ export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
         {formatPatientSummary(incident.scene)}
       </AppText>
       <TurndownNotices turndowns={incident.turndowns} />
+      {incident.status === 'requested' && nearbyIncident && (
+        <Notice
+          tone="warning"
+          message={`${nearbyIncident.number} (${getIncidentStateLabel(nearbyIncident)}) is at this location. Check that this is another patient.`}
+        />
+      )}
       {!offers && <QueryFallback query={fleetQuery} />}
       {offers?.length === 0 && (
         <Notice

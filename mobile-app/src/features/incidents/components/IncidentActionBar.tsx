@@ -1,15 +1,13 @@
 import {
   canActOnIncident,
-  getCreateAction,
+  canRepeatRequest,
   getNextStatus,
   getStatusLabel,
-  hasPermission,
-  isTransitionAllowed,
-  isTurnedDown,
   type Incident,
   type StatusChange,
 } from '@liftline/domain';
 import { StyleSheet } from 'react-native';
+import { isUnconfirmed } from '@/api/ApiError';
 import type { Confirmation } from '@/components/feedback/ConfirmDialog';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +18,7 @@ import { useCallPhone } from '@/hooks/useCallPhone';
 import { useAppNavigation } from '@/navigation/routes';
 import { useConfirmation } from '@/providers/DialogHost';
 import { useSession } from '@/providers/userScope';
-import { useStatusChange } from '../hooks/useIncidentActions';
+import { useIncidentChange } from '../hooks/useIncidentActions';
 import { useOpenIncident } from '../hooks/useOpenIncident';
 import { getOtherOrganization } from '../incidentText';
 import { ActionFailure } from './ActionFailure';
@@ -38,7 +36,10 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
   const callPhone = useCallPhone();
   const openIncident = useOpenIncident();
   const { requestAgain } = useDraftActions();
-  const statusChange = useStatusChange(incident.id);
+  const statusChange = useIncidentChange(
+    incident,
+    (change: { body: StatusChange; version: number }) => ({ kind: 'status', ...change }),
+  );
   const unreadCount = useUnreadCount({ incidentId: incident.id });
 
   const { id: incidentId, number, nextIncidentId } = incident;
@@ -49,10 +50,7 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
     canActOnIncident(session, incident, 'advanceIncident') &&
     nextStatus !== undefined &&
     nextStatus !== 'accepted';
-  const canRequestAgain =
-    isTurnedDown(incident) &&
-    !nextIncidentId &&
-    hasPermission(session, getCreateAction(incident.type));
+  const canRequestAgain = canRepeatRequest(session, incident);
   const canOpenNext = nextIncidentId !== null && incident.requestingOrgId === session.orgId;
   const canCancel = canActOnIncident(session, incident, 'cancelIncident');
   const hasMainAction = canAnswer || canAdvance || canRequestAgain || canOpenNext;
@@ -60,11 +58,8 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
     grow: canCancel ? ('byLabel' as const) : true,
     isCompact: hasMainAction,
   };
-  // An event can show that a change whose response was lost did succeed.
-  const failedChange =
-    statusChange.isError && isTransitionAllowed(incident, statusChange.variables.status)
-      ? statusChange.variables
-      : undefined;
+  const rejectedChange =
+    statusChange.isError && !isUnconfirmed(statusChange.error) && statusChange.variables;
 
   async function confirmStatusChange(
     change: StatusChange,
@@ -76,7 +71,8 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
         message: `${otherOrganization.name} is alerted at once. This can’t be undone.`,
       })
     ) {
-      statusChange.mutate(change);
+      // `incident` is the version from before the dialog covered the screen.
+      statusChange.mutate({ body: change, version: incident.version });
     }
   }
 
@@ -98,11 +94,11 @@ export function IncidentActionBar({ incident, onOpenSheet }: IncidentActionBarPr
 
   return (
     <>
-      {failedChange && (
+      {rejectedChange && (
         <ActionFailure
           incident={incident}
           error={statusChange.error}
-          onRetry={() => statusChange.mutate(failedChange)}
+          onRetry={() => statusChange.mutate(rejectedChange)}
         />
       )}
       <Row>

@@ -1,5 +1,5 @@
 import { canActOnIncident, type Incident } from '@liftline/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useToast } from '@/providers/ToastHost';
 import { useSession } from '@/providers/userScope';
 import { getErrorCodeText } from '@/utils/errorText';
@@ -19,7 +19,10 @@ interface IncidentActionSheetProps {
 export function IncidentActionSheet({ incident, action, onClose }: IncidentActionSheetProps) {
   const session = useSession();
   const showToast = useToast();
-  const isAllowed = canActOnIncident(session, incident, action);
+  const [initialAircraftId] = useState(incident.aircraftId);
+  const hasAssignmentChanged =
+    action === 'reassignIncident' && incident.aircraftId !== initialAircraftId;
+  const isAllowed = canActOnIncident(session, incident, action) && !hasAssignmentChanged;
 
   const closeOutdatedSheet = useEffectEvent(() => {
     if (incident.events.at(-1)?.byUserId !== session.user.id) {

@@ -1,5 +1,6 @@
 import {
   canActOnIncident,
+  canRepeatRequest,
   formatTypeAndMode,
   isFinalStatus,
   isTurnedDown,
@@ -16,12 +17,13 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDraftActions } from '@/features/request/hooks/useDraftActions';
 import { useSession } from '@/providers/userScope';
 import { createThemedStyles, SPACING } from '@/theme';
 import { joinParts } from '@/utils/formatText';
 import { formatDateTime, formatStopwatch } from '@/utils/formatTime';
 import { useOpenIncident } from '../hooks/useOpenIncident';
-import { findPendingAcknowledgement } from '../incidentCache';
+import { useUnconfirmedChange } from '../hooks/useUnconfirmedChange';
 import {
   ACKNOWLEDGEMENT_LABELS,
   formatEta,
@@ -33,11 +35,12 @@ import {
 import type { SheetAction } from './IncidentActionSheet';
 import { MissionProgress } from './MissionProgress';
 import { TurndownNotices } from './TurndownNotices';
+import { findPendingAcknowledgement } from '../findAcknowledgement';
 
 interface IncidentCardProps {
   incident: Incident;
-  /** Puts Accept and Decline on a request that the user may answer. */
-  onAnswer?: (incidentId: string, action: SheetAction) => void;
+  /** Given on the Active list, whose cards have buttons for what the user must do next. */
+  onAnswer?: (incident: Incident, action: SheetAction) => void;
 }
 
 function formatHighlight(incident: Incident, now: number): string {
@@ -56,13 +59,15 @@ export const IncidentCard = memo(function IncidentCard({ incident, onAnswer }: I
   const styles = useStyles();
   const session = useSession();
   const openIncident = useOpenIncident();
+  const unconfirmedChange = useUnconfirmedChange(incident);
+  const { requestAgain } = useDraftActions();
 
   const isRequester = incident.requestingOrgId === session.orgId;
   const isOpen = !isFinalStatus(incident.status);
   const awaitedEvent = findPendingAcknowledgement(incident, session.orgId);
   const isPendingRequest = !isRequester && incident.status === 'requested';
   const needsNewTransport =
-    isRequester && isTurnedDown(incident) && (isOpen || awaitedEvent !== undefined);
+    isRequester && isTurnedDown(incident) && (isOpen || onAnswer !== undefined);
   const attentionTone = needsNewTransport
     ? 'danger'
     : isPendingRequest || awaitedEvent
@@ -83,6 +88,9 @@ export const IncidentCard = memo(function IncidentCard({ incident, onAnswer }: I
           </Column>
         </Row>
         {isOpen && !isPendingRequest && !incident.abort && <MissionProgress incident={incident} />}
+        {unconfirmedChange && (
+          <Notice tone="danger" message={`${unconfirmedChange.label} not confirmed`} />
+        )}
         {needsNewTransport && <Notice tone="danger" message={formatTurnedDownHeadline(incident)} />}
         {awaitedEvent && !needsNewTransport && !isPendingRequest && (
           <Notice
@@ -140,15 +148,24 @@ export const IncidentCard = memo(function IncidentCard({ incident, onAnswer }: I
             isCompact
             variant="outline"
             label="Decline"
-            onPress={() => onAnswer(incident.id, 'declineIncident')}
+            onPress={() => onAnswer(incident, 'declineIncident')}
           />
           <Button
             grow
             isCompact
             label="Accept"
-            onPress={() => onAnswer(incident.id, 'acceptIncident')}
+            onPress={() => onAnswer(incident, 'acceptIncident')}
           />
         </Row>
+      )}
+      {onAnswer && canRepeatRequest(session, incident) && (
+        <Button
+          isCompact
+          variant="danger"
+          icon="refresh"
+          label="Request again"
+          onPress={() => void requestAgain(incident)}
+        />
       )}
     </Card>
   );

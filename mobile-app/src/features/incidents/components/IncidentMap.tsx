@@ -3,6 +3,7 @@ import {
   formatDegreesMinutes,
   getCompassPoint,
   getDistanceMeters,
+  getVehicleLabel,
   isStatusBefore,
   type AircraftPosition,
   type Incident,
@@ -18,7 +19,6 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useAdapters } from '@/providers/appScope';
 import { formatTravelDistance, joinParts } from '@/utils/formatText';
 import { formatElapsedTime, getElapsedSeconds } from '@/utils/formatTime';
-import { getVehicleLabel } from '@/utils/labels';
 
 interface IncidentMapProps {
   incident: Incident;

@@ -1,10 +1,14 @@
-import { canActOnIncident, type Incident, type IncidentAction } from '@liftline/domain';
+import {
+  canActOnIncident,
+  getVehicleLabel,
+  type Incident,
+  type IncidentAction,
+} from '@liftline/domain';
 import { ListRow } from '@/components/composite/ListRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { useAppNavigation } from '@/navigation/routes';
 import { useSession } from '@/providers/userScope';
-import { getVehicleLabel } from '@/utils/labels';
 import type { SheetAction } from './IncidentActionSheet';
 import { PositionTools } from './PositionTools';
 

@@ -78,7 +78,7 @@ export function PositionTools({ aircraft }: PositionToolsProps) {
   async function startSharing() {
     const isOnBoard = await requestConfirmation({
       title: `Are you on board ${aircraft.tailNumber}?`,
-      message: `While this incident is open on your screen, everyone sees your phone’s position as that of ${aircraft.tailNumber}.`,
+      message: `Until you go back from this incident, everyone sees your phone’s position as that of ${aircraft.tailNumber}.`,
       confirmLabel: 'I am on board',
     });
     if (!isOnBoard) {
@@ -91,7 +91,15 @@ export function PositionTools({ aircraft }: PositionToolsProps) {
     }
   }
 
-  usePositionSharing(aircraft.id, isSharing, handleLocationUnavailable);
+  const { hasLastReportFailed } = usePositionSharing(
+    aircraft.id,
+    isSharing,
+    handleLocationUnavailable,
+  );
+  const sharingText = hasLastReportFailed
+    ? 'Position not sent. Still trying.'
+    : `Sharing as ${aircraft.tailNumber}`;
+  const sharingTone = hasLastReportFailed ? 'danger' : 'success';
 
   return (
     <>
@@ -102,9 +110,9 @@ export function PositionTools({ aircraft }: PositionToolsProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       <ListRow
-        leading={<IconTile icon="radio" tone={isSharing ? 'success' : 'primary'} />}
+        leading={<IconTile icon="radio" tone={isSharing ? sharingTone : 'primary'} />}
         title="Share my position"
-        subtitle={isSharing ? `Sharing as ${aircraft.tailNumber}` : 'Only if you are on board'}
+        subtitle={isSharing ? sharingText : 'Only if you are on board'}
         trailing={
           <Toggle
             label="Share my position"

@@ -1,8 +1,10 @@
 import {
   convertKilogramsToPounds,
+  formatDecimalDegrees,
   formatDegreesMinutes,
   type Incident,
   type NamedLocation,
+  type Scene,
 } from '@liftline/domain';
 import { LabeledValues } from '@/components/composite/LabeledValues';
 import { TitledCard } from '@/components/composite/TitledCard';
@@ -10,12 +12,14 @@ import { Column } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useCallPhone } from '@/hooks/useCallPhone';
+import { getSiteNotesLabel } from '@/utils/labels';
 import { formatPhone } from '@/utils/phone';
 import { formatPatients } from '../incidentText';
 import { HazardsNotice } from './HazardsNotice';
 
 export type RequestDetails = Pick<
   Incident,
+  | 'mode'
   | 'lat'
   | 'lng'
   | 'address'
@@ -38,6 +42,16 @@ interface RequestSummaryProps {
   onEdit?: (section: RequestSection) => void;
 }
 
+/** A neonate's weight is too coarse in whole kilograms to be stated as exact or converted. */
+function formatWeight({ weightKg, ageGroup }: Scene): string | null {
+  if (weightKg === null) {
+    return null;
+  }
+  return ageGroup === 'neonate'
+    ? `About ${weightKg} kg`
+    : `${weightKg} kg (${Math.round(convertKilogramsToPounds(weightKg))} lb)`;
+}
+
 function LocationLines({ label, location }: { label: string; location: NamedLocation }) {
   const [title, subtitle] = [location.name, location.address].filter(Boolean);
   return (
@@ -50,6 +64,9 @@ function LocationLines({ label, location }: { label: string; location: NamedLoca
       ) : null}
       {subtitle ? <AppText selectable>{subtitle}</AppText> : null}
       <AppText selectable>{formatDegreesMinutes(location)}</AppText>
+      <AppText selectable variant="secondary">
+        {formatDecimalDegrees(location)}
+      </AppText>
     </Column>
   );
 }
@@ -97,16 +114,14 @@ export function RequestSummary({ details, isDraft, onEdit }: RequestSummaryProps
         <LabeledValues
           values={{
             Patients: formatPatients(scene),
-            'Weight estimate':
-              scene.weightKg !== null &&
-              `${scene.weightKg} kg (${Math.round(convertKilogramsToPounds(scene.weightKg))} lb)`,
+            'Weight estimate': formatWeight(scene),
           }}
         />
         <LabeledValues
           values={{
             'Chief complaint': scene.complaint,
             'Radio channel': scene.radioChannel,
-            'LZ notes': scene.lzNotes,
+            [getSiteNotesLabel(details.mode)]: scene.lzNotes,
           }}
         />
         {isDraft && <HazardsNotice hazards={scene.hazards} />}

@@ -1,11 +1,11 @@
-import { categorizedReasonSchema, type Incident } from '@liftline/domain';
+import { categorizedReasonSchema, type CategorizedReason, type Incident } from '@liftline/domain';
 import { FormPickerField, FormTextField } from '@/components/composite/FormFields';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useConfirmation } from '@/providers/DialogHost';
 import { CATEGORY_LABELS, listOptions } from '@/utils/labels';
-import { useTurndown } from '../hooks/useIncidentActions';
+import { useIncidentChange } from '../hooks/useIncidentActions';
 import { ActionFailure } from './ActionFailure';
 
 interface TurndownSheetProps {
@@ -15,7 +15,17 @@ interface TurndownSheetProps {
 
 /** Takes the reason for declining a request or for aborting a mission. */
 export function TurndownSheet({ incident, onClose }: TurndownSheetProps) {
-  const turndown = useTurndown(incident, onClose);
+  const turndown = useIncidentChange(
+    incident,
+    ({ category, reason }: CategorizedReason) =>
+      incident.status === 'requested'
+        ? {
+            kind: 'status',
+            body: { status: 'declined', declineCategory: category, declineReason: reason },
+          }
+        : { kind: 'aborted', body: { category, reason } },
+    onClose,
+  );
   const requestConfirmation = useConfirmation();
   const [verb, actionLabel] =
     incident.status === 'requested' ? ['Decline', 'Decline request'] : ['Abort', 'Abort mission'];

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { usePermission } from '@/hooks/usePermission';
 import { useAppNavigation } from '@/navigation/routes';
 import { useSession } from '@/providers/userScope';
-import { findPendingAcknowledgement } from '../incidentCache';
 import { useIncidentFetch } from './useIncident';
 import { useAcknowledgement } from './useIncidentActions';
+import { findPendingAcknowledgement } from '../findAcknowledgement';
 
 // An incident that loads later than this after the tap may appear with nobody looking.
 const MAX_LOAD_TIME_MS = 15_000;
@@ -16,14 +16,14 @@ export function useAcknowledgementOnOpen(incidentId: string, tappedAt: number | 
   const canAcknowledge = usePermission('acknowledgeIncident');
   // The screen's own query is cancelled by the reconnection that follows a tap on an alert.
   const fetchIncident = useIncidentFetch(incidentId);
-  const acknowledgement = useAcknowledgement(incidentId);
+  const acknowledgement = useAcknowledgement();
 
   const acknowledgeTap = useEffectEvent(async (tapTime: number) => {
     // If the incident does not load, the screen's Acknowledge button remains.
     const incident = await fetchIncident().catch(() => undefined);
     const isSeen = navigation.isFocused() && Date.now() - tapTime <= MAX_LOAD_TIME_MS;
     if (incident && isSeen && canAcknowledge && findPendingAcknowledgement(incident, orgId)) {
-      acknowledgement.mutate(incident.version);
+      acknowledgement.mutate(incident);
     }
   });
 

@@ -1,60 +1,72 @@
-import type {
-  Assignment,
-  CategorizedReason,
-  Incident,
-  IncidentUpdate,
-  StatusChange,
-} from '@liftline/domain';
+import type { Incident } from '@liftline/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
-import { hasErrorCode } from '@/api/ApiError';
+import { hasErrorCode, isUnconfirmed } from '@/api/ApiError';
 import { queryKeys } from '@/api/queryKeys';
+import type { IncidentChange, IncidentCommand } from '@/api/services/incidentService';
 import { useToast } from '@/providers/ToastHost';
-import { useApi, useSession, useUserScope } from '@/providers/userScope';
+import { useSession, useUserScope } from '@/providers/userScope';
+import type { UnconfirmedChange } from '@/store/unconfirmedChangeStore';
 import { getErrorText } from '@/utils/errorText';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 import { storeIncident } from '../incidentCache';
 
+/** `version` defaults to that of the incident on the screen when the change is sent. */
+type BuildChange<Input> = (input: Input) => IncidentChange & { version?: number };
+
 /** Nothing is shown optimistically: the screen changes only with the server's incident. */
-function useIncidentMutation<Input>(
-  incidentId: string,
-  sendChange: (input: Input) => Promise<Incident>,
+export function useIncidentChange<Input>(
+  incident: Incident,
+  buildChange: BuildChange<Input>,
   onSuccess?: () => void,
 ) {
-  const { queryClient } = useUserScope();
+  const { api, queryClient, unconfirmedChangeStore } = useUserScope();
   const { orgId } = useSession();
   const showToast = useToast();
-  const getCachedIncident = () =>
-    queryClient.getQueryData<Incident>(queryKeys.incidents.detail(incidentId));
+  const incidentId = incident.id;
 
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  /** A new command replaces the incident's unconfirmed command of the same kind. */
+  function replaceUnconfirmedChange(
+    { kind }: IncidentCommand,
+    ...replacement: UnconfirmedChange[]
+  ) {
+    unconfirmedChangeStore.setState(({ changes }) => ({
+      changes: [
+        ...changes.filter(
+          (change) => change.incidentId !== incidentId || change.command.kind !== kind,
+        ),
+        ...replacement,
+      ],
+    }));
+  }
+
+  async function sendChange(input: Input): Promise<Incident> {
+    const command = { version: incident.version, ...buildChange(input) };
+    replaceUnconfirmedChange(command, { incidentId, command, eventCount: incident.events.length });
+    try {
+      const changedIncident = await api.incidents.sendCommand(incidentId, command);
+      replaceUnconfirmedChange(command);
+      return changedIncident;
+    } catch (error) {
+      if (!isUnconfirmed(error)) {
+        replaceUnconfirmedChange(command);
+      }
+      throw error;
+    }
+  }
 
   return useMutation({
+    mutationKey: queryKeys.incidents.detail(incidentId),
     mutationFn: sendChange,
-    onMutate: getCachedIncident,
-    onSuccess: (incident) => {
+    onSuccess: (changedIncident) => {
       playSuccessHaptic();
-      storeIncident(queryClient, orgId, incident);
+      storeIncident(queryClient, orgId, changedIncident);
       onSuccess?.();
     },
-    onError: (error, _input, previousIncident) => {
+    onError: (error) => {
       void queryClient.invalidateQueries({ queryKey: queryKeys.incidents.all });
       void queryClient.invalidateQueries({ queryKey: queryKeys.fleet });
       if (hasErrorCode(error, 'STATUS_CONFLICT')) {
         showToast(getErrorText(error), 'warning');
-      } else if (
-        !isMountedRef.current &&
-        previousIncident &&
-        previousIncident.version === getCachedIncident()?.version
-      ) {
-        // The screen or sheet that would show the failure was closed during the call.
-        showToast(`Not confirmed: your change to ${previousIncident.number}`, 'danger');
       } else {
         playErrorHaptic();
       }
@@ -62,53 +74,12 @@ function useIncidentMutation<Input>(
   });
 }
 
-export function useStatusChange(incidentId: string) {
-  const { incidents } = useApi();
-  return useIncidentMutation(incidentId, (change: StatusChange) =>
-    incidents.changeStatus(incidentId, change),
-  );
-}
-
-/** Accepts a requested incident, or reassigns an accepted one. */
-export function useAssignment({ id, status }: Incident, onSuccess: () => void) {
-  const { incidents } = useApi();
-  return useIncidentMutation(
-    id,
-    (assignment: Assignment) =>
-      status === 'requested'
-        ? incidents.changeStatus(id, { status: 'accepted', ...assignment })
-        : incidents.reassignIncident(id, assignment),
-    onSuccess,
-  );
-}
-
-/** Declines a requested incident, or aborts an accepted one. */
-export function useTurndown({ id, status }: Incident, onSuccess: () => void) {
-  const { incidents } = useApi();
-  return useIncidentMutation(
-    id,
-    ({ category, reason }: CategorizedReason) =>
-      status === 'requested'
-        ? incidents.changeStatus(id, {
-            status: 'declined',
-            declineCategory: category,
-            declineReason: reason,
-          })
-        : incidents.abortIncident(id, { category, reason }),
-    onSuccess,
-  );
-}
-
-export function useDetailsUpdate(incidentId: string) {
-  const { incidents } = useApi();
-  return useIncidentMutation(incidentId, (update: IncidentUpdate) =>
-    incidents.updateDetails(incidentId, update),
-  );
-}
-
-export function useAcknowledgement(incidentId: string) {
-  const { incidents } = useApi();
-  return useIncidentMutation(incidentId, (seenVersion: number) =>
-    incidents.acknowledgeIncident(incidentId, seenVersion),
-  );
+export function useAcknowledgement() {
+  const { api, queryClient } = useUserScope();
+  const { orgId } = useSession();
+  return useMutation({
+    mutationFn: (seenIncident: Incident) =>
+      api.incidents.acknowledgeIncident(seenIncident.id, seenIncident.version),
+    onSuccess: (incident) => storeIncident(queryClient, orgId, incident),
+  });
 }

@@ -21,8 +21,11 @@ export function useIncidentRoom(incidentId: string): void {
     changeScreenCount(incidentId, 1);
     joinRoom();
     socket.on('connect', joinRoom);
+    // A join fails while the server has no database, and this event follows the recovery.
+    socket.on('sync:required', joinRoom);
     return () => {
       socket.off('connect', joinRoom);
+      socket.off('sync:required', joinRoom);
       if (changeScreenCount(incidentId, -1) === 0) {
         socket.emit('incident:leave', { incidentId });
       }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@liftline/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useAdapters } from '@/providers/appScope';
 import { useApi } from '@/providers/userScope';
@@ -20,10 +20,19 @@ export function usePositionSharing(
   aircraftId: string,
   isSharing: boolean,
   onUnavailable: () => void,
-): void {
+): { hasLastReportFailed: boolean } {
+  const [hasLastReportFailed, setHasLastReportFailed] = useState(false);
   const { location } = useAdapters();
-  const { mutate } = usePositionReport(aircraftId);
-  const reportPosition = useThrottledCallback(mutate, REPORT_INTERVAL_MS, { trailing: false });
+  const api = useApi();
+  const reportPosition = useThrottledCallback(
+    (position: Coordinates) =>
+      void api.aircraft.reportPosition(aircraftId, position).then(
+        () => setHasLastReportFailed(false),
+        () => setHasLastReportFailed(true),
+      ),
+    REPORT_INTERVAL_MS,
+    { trailing: false },
+  );
   const handleUnavailable = useEffectEvent(onUnavailable);
 
   useEffect(() => {
@@ -35,4 +44,6 @@ export function usePositionSharing(
       .catch(() => handleUnavailable());
     return () => void subscription.then((unsubscribe) => unsubscribe?.());
   }, [isSharing, location, reportPosition]);
+
+  return { hasLastReportFailed };
 }

@@ -13,7 +13,9 @@ import { ActiveHeader } from '../components/ActiveHeader';
 import { IncidentActionSheet, type SheetAction } from '../components/IncidentActionSheet';
 import { IncidentCard } from '../components/IncidentCard';
 import { useIncident } from '../hooks/useIncident';
+import { useAcknowledgement } from '../hooks/useIncidentActions';
 import { useActiveIncidents } from '../hooks/useIncidentLists';
+import { useUnseenDeclines } from '../hooks/useUnseenDeclines';
 
 interface Answer {
   incidentId: string;
@@ -37,12 +39,27 @@ export function ActiveScreen() {
   const canRequest = usePermission('createSceneCall');
   const { permission = 'granted' } = useNotificationPermission();
   const [answer, setAnswer] = useState<Answer>();
+  const { mutate: acknowledgeIncident } = useAcknowledgement();
+  const unseenDeclines = useUnseenDeclines();
   const rowsQuery = useActiveIncidents(
-    useCallback((incidents: Incident[]) => buildActiveListRows(incidents, orgId), [orgId]),
+    useCallback(
+      (incidents: Incident[]) =>
+        buildActiveListRows(
+          [
+            ...incidents.filter(({ id }) => !unseenDeclines.some((decline) => decline.id === id)),
+            ...unseenDeclines,
+          ],
+          orgId,
+        ),
+      [unseenDeclines, orgId],
+    ),
   );
   const startAnswer = useCallback(
-    (incidentId: string, action: SheetAction) => setAnswer({ incidentId, action }),
-    [],
+    (incident: Incident, action: SheetAction) => {
+      acknowledgeIncident(incident);
+      setAnswer({ incidentId: incident.id, action });
+    },
+    [acknowledgeIncident],
   );
 
   return (

@@ -14,6 +14,7 @@ import { OutcomeNotice } from '../components/OutcomeNotice';
 import { RequestSummary } from '../components/RequestSummary';
 import { Timeline } from '../components/Timeline';
 import { TurndownNotices } from '../components/TurndownNotices';
+import { UnconfirmedChangeNotice } from '../components/UnconfirmedChangeNotice';
 import { useAcknowledgementOnOpen } from '../hooks/useAcknowledgementOnOpen';
 import { useIncident } from '../hooks/useIncident';
 import { useIncidentRoom } from '../hooks/useIncidentRoom';
@@ -50,7 +51,12 @@ export function IncidentDetailScreen({ navigation, route }: ScreenProps<'Inciden
   return (
     <Screen
       header={<IncidentHeader incident={incident} onBack={() => navigation.goBack()} />}
-      footer={<IncidentActionBar incident={incident} onOpenSheet={setSheetAction} />}
+      footer={
+        <>
+          {!sheetAction && <UnconfirmedChangeNotice incident={incident} />}
+          <IncidentActionBar incident={incident} onOpenSheet={setSheetAction} />
+        </>
+      }
     >
       <OutcomeNotice incident={incident} />
       <AcknowledgementNotices incident={incident} />

@@ -6,6 +6,7 @@ import {
 } from '@liftline/domain';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { Notice } from '@/components/feedback/Notice';
 import { Column, Row } from '@/components/layout/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,7 +19,13 @@ const COUNTER_THRESHOLD = 900;
 const PLACEHOLDERS = { transport: 'Message transport team', team: 'Message my team only' };
 
 /** Each thread keeps its own text, so words typed for one cannot be sent to the other. */
-export function MessageComposer({ thread }: { thread: ThreadReference }) {
+export function MessageComposer({
+  thread,
+  isReadOnly,
+}: {
+  thread: ThreadReference;
+  isReadOnly: boolean;
+}) {
   const { messageQueueStore } = useUserScope();
   const { enqueueMessage } = useMessageQueue();
   const threadKey = `${thread.incidentId}:${thread.thread}`;
@@ -44,6 +51,21 @@ export function MessageComposer({ thread }: { thread: ThreadReference }) {
     }
   }
 
+  if (isReadOnly) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="lock-closed"
+        message="This incident is closed. Messages are read-only."
+      >
+        {text !== '' && (
+          <AppText selectable numberOfLines={4}>
+            Not sent: {text}
+          </AppText>
+        )}
+      </Notice>
+    );
+  }
   return (
     <>
       {characterCount >= COUNTER_THRESHOLD && (

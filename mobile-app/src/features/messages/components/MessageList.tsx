@@ -1,18 +1,21 @@
 import type { Message, ThreadReference } from '@liftline/domain';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Spinner } from '@/components/feedback/Spinner';
 import { Column } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
 import { ClockText } from '@/components/ui/ClockText';
 import type { QueuedMessage } from '@/store/messageQueueStore';
 import { SPACING } from '@/theme';
+import { formatCount } from '@/utils/formatText';
 import { formatDay } from '@/utils/formatTime';
 import { useQueuedMessages } from '../hooks/useMessageQueue';
 import { useThreadMessages } from '../hooks/useThreadMessages';
+import { useUnreadCount } from '../hooks/useThreads';
 import { isSameThread } from '../messageCache';
 import { QueuedMessageBubble, SentMessageBubble } from './MessageBubble';
 
@@ -21,6 +24,8 @@ interface MessageListProps {
   emptyMessage: string;
 }
 
+const NEWEST_ITEM_OFFSET = 40;
+
 type ListItem = Message | QueuedMessage;
 
 function getItemTime(item: ListItem): string {
@@ -28,7 +33,9 @@ function getItemTime(item: ListItem): string {
 }
 
 export function MessageList({ thread, emptyMessage }: MessageListProps) {
-  const messagesQuery = useThreadMessages(thread);
+  const [isAtNewest, setIsAtNewest] = useState(true);
+  const messagesQuery = useThreadMessages(thread, isAtNewest);
+  const unreadCount = useUnreadCount(thread);
   const sentMessages = messagesQuery.data ?? [];
   // A message's event can arrive before its response has removed it from the queue.
   const queuedMessages = useQueuedMessages().filter(
@@ -87,27 +94,42 @@ export function MessageList({ thread, emptyMessage }: MessageListProps) {
 
   // An inverted list is anchored at its newest item, also when the keyboard changes its height.
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      tabIndex={0}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => ('id' in item ? item.id : item.clientId)}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      onEndReached={loadOlderMessages}
-      onEndReachedThreshold={0.5}
-      ListHeaderComponent={
-        <ErrorNotice error={messagesQuery.error} onRetry={() => void messagesQuery.refetch()} />
-      }
-      ListFooterComponent={messagesQuery.isFetchingNextPage ? <Spinner /> : null}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        onScroll={({ nativeEvent }) =>
+          setIsAtNewest(nativeEvent.contentOffset.y < NEWEST_ITEM_OFFSET)
+        }
+        inverted
+        tabIndex={0}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => ('id' in item ? item.id : item.clientId)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onEndReached={loadOlderMessages}
+        onEndReachedThreshold={0.5}
+        ListHeaderComponent={
+          <ErrorNotice error={messagesQuery.error} onRetry={() => void messagesQuery.refetch()} />
+        }
+        ListFooterComponent={messagesQuery.isFetchingNextPage ? <Spinner /> : null}
+      />
+      {!isAtNewest && unreadCount > 0 && (
+        <Button
+          isCompact
+          icon="arrow-down"
+          label={formatCount(unreadCount, 'new message')}
+          style={styles.newMessageButton}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   item: { paddingVertical: SPACING.xs },
+  newMessageButton: { alignSelf: 'center', marginVertical: SPACING.sm },
 });

@@ -1,8 +1,10 @@
 import type { Incident, ThreadReference } from '@liftline/domain';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDebouncedCallback } from 'use-debounce';
 import { ScrollRow } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/GuardedButton';
 import { useSession } from '@/providers/userScope';
 import { SPACING } from '@/theme';
 import { useMessageQueue } from '../hooks/useMessageQueue';
@@ -26,6 +28,10 @@ export function QuickReplies({
   thread: ThreadReference;
 }) {
   const { enqueueMessage } = useMessageQueue();
+  const sendReply = useDebouncedCallback(enqueueMessage, DOUBLE_TAP_INTERVAL_MS, {
+    leading: true,
+    trailing: false,
+  });
   const side = incident.requestingOrgId === useSession().orgId ? 'requester' : 'company';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
@@ -36,7 +42,7 @@ export function QuickReplies({
     <View style={styles.replies}>
       <ScrollRow>
         {QUICK_REPLIES[side][incident.mode === 'ground' ? 'ground' : 'air'].map((reply) => (
-          <Chip key={reply} label={reply} onPress={() => enqueueMessage(thread, reply)} />
+          <Chip key={reply} label={reply} onPress={() => sendReply(thread, reply)} />
         ))}
       </ScrollRow>
     </View>

@@ -7,10 +7,10 @@ import { useConnectionStatus } from '@/hooks/useConnection';
 import { useUserScope } from '@/providers/userScope';
 import { createThreadQueryOptions } from '../messageCache';
 
-/** Loads a thread, newest first, and marks it read while it is on the screen. */
-export function useThreadMessages({ incidentId, thread }: ThreadReference) {
+/** Loads a thread, newest first, and marks it read while its newest message is on the screen. */
+export function useThreadMessages({ incidentId, thread }: ThreadReference, isAtNewest: boolean) {
   const { api, queryClient } = useUserScope();
-  const isScreenFocused = useIsFocused();
+  const isNewestVisible = useIsFocused() && isAtNewest;
   const isLive = useConnectionStatus() === 'live';
 
   const messagesQuery = useInfiniteQuery(createThreadQueryOptions(api, { incidentId, thread }));
@@ -22,10 +22,10 @@ export function useThreadMessages({ incidentId, thread }: ThreadReference) {
   // `isLive` changes on every return to the foreground, which runs the effect again.
   const messageId = messagesQuery.data?.[0]?.id;
   useEffect(() => {
-    if (messageId && isScreenFocused && isLive && focusManager.isFocused()) {
+    if (messageId && isNewestVisible && isLive && focusManager.isFocused()) {
       saveReadPosition({ incidentId, thread, messageId });
     }
-  }, [incidentId, thread, messageId, isScreenFocused, isLive, saveReadPosition]);
+  }, [incidentId, thread, messageId, isNewestVisible, isLive, saveReadPosition]);
 
   return messagesQuery;
 }

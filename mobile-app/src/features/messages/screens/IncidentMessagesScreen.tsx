@@ -1,6 +1,5 @@
 import { getIncidentStateLabel, isTurnedDown, type MessageThread } from '@liftline/domain';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Notice } from '@/components/feedback/Notice';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -15,7 +14,7 @@ import { MessageComposer } from '../components/MessageComposer';
 import { MessageList } from '../components/MessageList';
 import { QuickReplies } from '../components/QuickReplies';
 import { useUnreadCount } from '../hooks/useThreads';
-import { THREAD_LABELS } from '../messageCache';
+import { THREAD_LABELS } from '@/utils/labels';
 
 export function IncidentMessagesScreen({ navigation, route }: ScreenProps<'IncidentMessages'>) {
   const { incidentId, thread } = route.params;
@@ -71,17 +70,7 @@ export function IncidentMessagesScreen({ navigation, route }: ScreenProps<'Incid
     <Screen
       header={header}
       isScrollable={false}
-      footer={
-        isOpen ? (
-          <MessageComposer key={thread} thread={route.params} />
-        ) : (
-          <Notice
-            tone="neutral"
-            icon="lock-closed"
-            message="This incident is closed. Messages are read-only."
-          />
-        )
-      }
+      footer={<MessageComposer key={thread} thread={route.params} isReadOnly={!isOpen} />}
     >
       <MessageList
         key={thread}

@@ -17,7 +17,7 @@ import { formatCount } from '@/utils/formatText';
 import { formatTimeOrDate } from '@/utils/formatTime';
 import { useQueuedMessages } from '../hooks/useMessageQueue';
 import { useThreads, useUnreadCount } from '../hooks/useThreads';
-import { THREAD_LABELS } from '../messageCache';
+import { THREAD_LABELS } from '@/utils/labels';
 
 function ThreadCard({ summary }: { summary: ThreadSummary }) {
   const { incidentId, incidentNumber, thread, lastMessage, unreadCount } = summary;
@@ -66,7 +66,9 @@ export function ThreadsScreen() {
       header={
         <ScreenHeader
           title="Messages"
-          subtitle={unreadCount > 0 ? `${unreadCount} unread` : 'Nothing unread'}
+          subtitle={
+            unreadCount > 0 ? `${unreadCount} unread` : threadsQuery.data && 'Nothing unread'
+          }
           trailing={<ConnectionPill />}
         />
       }
