@@ -6,9 +6,11 @@ import {
 } from '../support/apiActions';
 import {
   answerDialog,
+  completeDetailsStep,
   findButton,
   findHeading,
   findSheet,
+  openDetailsStep,
   openTab,
   selectRadio,
   tapButton,
@@ -88,6 +90,22 @@ test('overdue and closed incidents', async ({ openPhone, server }) => {
     .first()
     .click();
   await inspectScreen(page, 'incident-closed', /read-only/);
+});
+
+test('safeguards', async ({ openPhone, server }) => {
+  const { id, version } = await sendSceneRequest(server, { lat: 39.2247, lng: -106.002 });
+  const callApi = await server.signInUser(EMAILS.specialist);
+  await callApi('POST', `/incidents/${id}/acknowledgement`, { version });
+  const page = await openPhone(EMAILS.newDispatcher);
+  await openDetailsStep(page);
+  await completeDetailsStep(page);
+  await inspectScreen(page, 'request-4-nearby-incident', /is at this location/);
+  await tapButton(page, 'Open');
+  await inspectScreen(page, 'incident-seen', 'Not accepted yet');
+  await page.context().setOffline(true);
+  await tapButton(page, 'Cancel');
+  await answerDialog(page, 'Cancel request');
+  await inspectScreen(page, 'incident-not-confirmed', 'Not confirmed');
 });
 
 test('longest allowed values', async ({ openPhone, server }) => {

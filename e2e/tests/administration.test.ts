@@ -113,7 +113,5 @@ test('a dispatcher requests to a landing zone that the administrator just added'
   await tapButton(page, 'Send request');
 
   await expect(findHeading(page, 'Requested')).toBeVisible();
-  await expect(
-    findText(page, /^(Heeney Boat Ramp|Concrete, slopes to the water|39\.87530, -106\.30670)$/),
-  ).toHaveCount(3);
+  await expect(findText(page, /^(Heeney Boat Ramp|Concrete, slopes to the water)$/)).toHaveCount(2);
 });

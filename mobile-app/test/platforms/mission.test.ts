@@ -17,6 +17,7 @@ import {
   signIn,
   SPECIALIST,
   tapControl,
+  tapGuardedButton,
   typeText,
 } from '../support';
 
@@ -31,7 +32,7 @@ it('lets a dispatcher sign in, send a request and follow it to Closed', async ()
   await renderApp();
   await signIn(DISPATCHER);
   await openReviewStep();
-  await tapControl('Send request');
+  await tapGuardedButton('Send request');
 
   await advanceIncident(server.database.incidents[0], 'closed');
 

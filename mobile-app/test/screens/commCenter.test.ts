@@ -19,6 +19,7 @@ import {
   server,
   SPECIALIST,
   tapControl,
+  tapGuardedButton,
   typeText,
   updateIncident,
 } from '../support';
@@ -67,7 +68,7 @@ describe('Accept', () => {
   it('sends the aircraft and the typed ETA', async () => {
     await typeText('ETA minutes', '18');
 
-    await tapControl('Accept with N911SA');
+    await tapGuardedButton('Accept with N911SA');
 
     expect(incident).toMatchObject({
       status: 'accepted',
@@ -80,7 +81,7 @@ describe('Accept', () => {
     server.areEventsDropped = true;
     await createMission('accepted');
 
-    await tapControl('Accept with N911SA');
+    await tapGuardedButton('Accept with N911SA');
 
     expect(screen.getByText('No rotor-wing aircraft available')).toBeOnTheScreen();
     expect(incident.status).toBe('requested');

@@ -18,13 +18,14 @@ import {
   server,
   shiftClock,
   tapControl,
+  tapGuardedButton,
 } from '../support';
 
 /** The socket is silent too, as it is on a failing link. */
 async function sendWithFault(fault) {
   server.areEventsDropped = true;
   server.setFault('POST /incidents', fault);
-  await tapControl('Send request');
+  await tapGuardedButton('Send request');
   server.removeFault('POST /incidents');
 }
 
@@ -50,7 +51,7 @@ beforeEach(async () => {
 
 describe('Send', () => {
   it('opens Incident Detail with the status Requested', async () => {
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
 
     expect(queryRequestedHeading()).toBeVisible();
     expect(server.database.incidents).toMatchObject([
@@ -59,7 +60,7 @@ describe('Send', () => {
   });
 
   it('replaces the draft on Home with the incident', async () => {
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
 
     await tapControl('Back');
 
@@ -98,7 +99,7 @@ describe('offline', () => {
   });
 
   it('the draft is not sent when the connection returns', async () => {
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
 
     await connectNetwork();
     await advanceTime(5 * SECOND_MS);
@@ -168,7 +169,7 @@ describe('a request without an answer', () => {
   it('is confirmed by its socket event', async () => {
     server.setFault('POST /incidents', 'delay_response');
 
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
 
     expect(queryRequestedHeading()).toBeVisible();
   });
@@ -208,7 +209,7 @@ describe('a request without an answer', () => {
   it('keeps its clientId when a reconnection unlocks it', async () => {
     await unlockBeforeArrival();
 
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
 
     const [firstBody, secondBody] = server.listInputs('POST /incidents');
     expect(secondBody.clientId).toBe(firstBody.clientId);
@@ -251,7 +252,9 @@ describe('an edited draft that is answered with its earlier version', () => {
 
     await tapControl('Send update');
 
-    expect(server.listInputs('PATCH /incidents/:id')).toEqual([{ scene: { hazards: 'Wires' } }]);
+    expect(server.listInputs('PATCH /incidents/:id')).toEqual([
+      { scene: { hazards: 'Wires' }, version: 1 },
+    ]);
   });
 
   it('asks before the edits are lost by leaving Update details', async () => {

@@ -23,6 +23,7 @@ import {
   signOut,
   SPECIALIST,
   tapControl,
+  tapGuardedButton,
   typeText,
 } from '../support';
 
@@ -64,7 +65,7 @@ describe('the sign-out dialog', () => {
   it('warns about an unconfirmed request', async () => {
     await openReviewStep();
     server.setFault('POST /incidents', 'drop_request');
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
     await tapControl('Close and keep draft');
 
     await openSignOutDialog();
@@ -180,7 +181,7 @@ describe('the next user of the phone', () => {
     await openReviewStep();
     server.areEventsDropped = true;
     server.setFault('POST /incidents', 'delay_response');
-    await tapControl('Send request');
+    await tapGuardedButton('Send request');
     await tapControl('Close and keep draft');
     await signOut();
     await signIn(MEDIC);

@@ -151,8 +151,11 @@ export function updateUser(user: User, changes: Partial<User>): void {
   Object.assign(getById(server.database.users, user.id), changes);
 }
 
-export async function acknowledgeIncident(incident: Incident): Promise<void> {
-  await runAction(() => commitChange(server.database, SECOND_SPECIALIST, incident));
+export async function acknowledgeIncident(
+  incident: Incident,
+  user = SECOND_SPECIALIST,
+): Promise<void> {
+  await runAction(() => commitChange(server.database, user, incident));
 }
 
 export async function updateIncident(

@@ -2,6 +2,7 @@ import type { Coordinates, Incident, User } from '@liftline/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { MapProps } from '@/adapters/types';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/GuardedButton';
 import { PASSWORD, SCENE_POSITION } from '../server/fixtures';
 import { advanceTime, runAction, SECOND_MS, waitForIdle } from './testApp';
 
@@ -14,6 +15,12 @@ export async function tapControl(name: string | RegExp): Promise<void> {
     : screen.getByRole(/^(button|radio|checkbox|tab|link)$/, { name });
   fireEvent.press(control);
   await waitForIdle();
+}
+
+/** Taps a button that ignores presses just after it appears. */
+export async function tapGuardedButton(name: string | RegExp): Promise<void> {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await tapControl(name);
 }
 
 export async function typeText(label: string, text: string): Promise<void> {
@@ -75,7 +82,7 @@ export async function openReviewStep(): Promise<void> {
 
 export async function reviewAndSend(): Promise<void> {
   await tapControl('Review');
-  await tapControl('Send request');
+  await tapGuardedButton('Send request');
 }
 
 export async function openIncident({ number }: Incident): Promise<void> {

@@ -6,7 +6,7 @@ import { detailsSchema } from './detailsSchema';
 /** Returns the request as the incident will hold it. `values` must have passed steps 2 and 3. */
 export function buildRequestDetails(values: RequestValues): RequestDetails {
   const { type, pin, sendingHospital, receivingHospital } = values;
-  const { turndown, ...sections } = detailsSchema.parse(values);
+  const { turndown, ...sections } = { ...detailsSchema.parse(values), mode: values.mode };
   if (type === 'scene' && pin) {
     const place = pin.place?.id ? pin.place : null;
     return {

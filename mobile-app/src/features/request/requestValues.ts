@@ -64,7 +64,7 @@ export function convertIncidentToValues(incident: Incident): RequestValues {
   return {
     ...defaults,
     ...(type === 'scene'
-      ? { pin: { lat, lng, place: place ?? undefined }, address }
+      ? { pin: { lat, lng, place: place ?? undefined }, address, sentPin: { lat, lng } }
       : { sendingHospital, receivingHospital }),
     type,
     mode,
@@ -78,4 +78,9 @@ export function convertIncidentToValues(incident: Incident): RequestValues {
     contact,
     transfer: incident.transfer ?? defaults.transfer,
   };
+}
+
+/** Swaps the notes of the previous saved place for those of the next, and keeps what was typed. */
+export function replacePlaceNotes(lzNotes: string, previousNotes = '', nextNotes = ''): string {
+  return [nextNotes, lzNotes.replace(previousNotes, '').trim()].filter(Boolean).join('\n');
 }

@@ -56,9 +56,9 @@ function UnlistedHospitalPicker({
 export function HospitalPicker({ title, onSelect, onBack }: HospitalPickerProps) {
   const origin = useBasePosition();
   const { text, setText, searchText } = useSearchText();
-  const searchQuery = usePlaceSearch(searchText, origin);
+  const { searchQuery, results } = usePlaceSearch(searchText, origin);
   const [isUnlisted, setIsUnlisted] = useState(false);
-  const hospitals = searchQuery.data?.hospitals ?? [];
+  const hospitals = results?.hospitals ?? [];
   useBackButton(onBack);
 
   if (isUnlisted) {

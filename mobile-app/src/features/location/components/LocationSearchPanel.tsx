@@ -39,8 +39,12 @@ export function LocationSearchPanel({
   const { text, setText, searchText } = useSearchText();
   const nearbyZoneCount = useWindowDimensions().height < MIN_HEIGHT_FOR_THREE_ZONES ? 2 : 3;
   const parsedText = parseCoordinates(text);
-  const searchQuery = usePlaceSearch(searchText, origin, parsedText.kind === 'text');
-  const { landingZones = [], hospitals = [], addresses = [] } = searchQuery.data ?? {};
+  const { searchQuery, results: places } = usePlaceSearch(
+    searchText,
+    origin,
+    parsedText.kind === 'text',
+  );
+  const { landingZones = [], hospitals = [], addresses = [] } = places ?? {};
 
   function selectPosition({ lat, lng }: Coordinates, place?: NamedLocation) {
     Keyboard.dismiss();
@@ -49,7 +53,11 @@ export function LocationSearchPanel({
   }
 
   function renderResults() {
-    const groupProps = { origin, onSelect: (place: NamedLocation) => selectPosition(place, place) };
+    const groupProps = {
+      origin,
+      collapsedCount: 3,
+      onSelect: (place: NamedLocation) => selectPosition(place, place),
+    };
     if (parsedText.kind === 'invalid') {
       return <Notice tone="danger" message={parsedText.reason} />;
     }

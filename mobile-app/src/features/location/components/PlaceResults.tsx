@@ -1,9 +1,11 @@
 import { getDistanceMeters, type Coordinates, type NamedLocation } from '@liftline/domain';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '@/components/composite/ListRow';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { TextButton } from '@/components/ui/TextButton';
 import { formatMiles, joinParts } from '@/utils/formatText';
 
 interface PlaceResultsProps {
@@ -12,6 +14,8 @@ interface PlaceResultsProps {
   locations: NamedLocation[];
   /** Distances are measured from here. */
   origin: Coordinates;
+  /** Hides further results behind a link, so that the next group stays in view. */
+  collapsedCount?: number;
   onSelect: (location: NamedLocation) => void;
 }
 
@@ -20,14 +24,23 @@ function getLocality({ name, address }: NamedLocation): string {
   return address.startsWith(name) ? address.slice(name.length).replace(/^,? /, '') : address;
 }
 
-export function PlaceResults({ title, icon, locations, origin, onSelect }: PlaceResultsProps) {
+export function PlaceResults({
+  title,
+  icon,
+  locations,
+  origin,
+  collapsedCount,
+  onSelect,
+}: PlaceResultsProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleLocations = isExpanded ? locations : locations.slice(0, collapsedCount);
   if (locations.length === 0) {
     return null;
   }
   return (
     <View role="group" aria-label={title}>
       <SectionLabel>{title}</SectionLabel>
-      {locations.map((location, index) => (
+      {visibleLocations.map((location, index) => (
         <ListRow
           key={location.id ?? index}
           leading={<IconTile icon={icon} size="small" />}
@@ -40,6 +53,9 @@ export function PlaceResults({ title, icon, locations, origin, onSelect }: Place
           onPress={() => onSelect(location)}
         />
       ))}
+      {visibleLocations.length < locations.length && (
+        <TextButton label={`More ${title.toLowerCase()}`} onPress={() => setIsExpanded(true)} />
+      )}
     </View>
   );
 }

@@ -11,21 +11,16 @@ import { IconTile } from '@/components/ui/IconTile';
 import type { RequestValues } from '@/store/draftStore';
 import { formatCount, joinParts } from '@/utils/formatText';
 import { useRequestFormContext } from '../hooks/useRequestForm';
-import { useTransportCompanies } from '../hooks/useTransportCompanies';
+import { hasTurnedDown, useTransportCompanies } from '../hooks/useTransportCompanies';
 
-function describeCompany(
-  company: TransportCompany,
-  { mode, previousIncident }: RequestValues,
-): string {
+function describeCompany(company: TransportCompany, values: RequestValues): string {
+  const { mode } = values;
   const count = company.availableAircraftCount[mode];
   const vehicles =
     mode === 'ground'
       ? formatCount(count, 'vehicle')
       : `${count} ${MODE_LABELS[mode].toLowerCase()} aircraft`;
-  const hasTurnedDown = previousIncident?.turndowns.some(
-    (turndown) => turndown.organizationName === company.name,
-  );
-  return joinParts(hasTurnedDown && 'Turned this down', `${vehicles} available`);
+  return joinParts(hasTurnedDown(company, values) && 'Turned this down', `${vehicles} available`);
 }
 
 export function CompanyChoice({ values }: { values: RequestValues }) {
@@ -41,7 +36,7 @@ export function CompanyChoice({ values }: { values: RequestValues }) {
   if (!companiesQuery.data) {
     return <QueryFallback query={companiesQuery} />;
   }
-  if (!selectedCompany) {
+  if (companies.length === 0) {
     return (
       <Notice
         tone="danger"
@@ -54,9 +49,13 @@ export function CompanyChoice({ values }: { values: RequestValues }) {
     <Card isList>
       <ListRow
         leading={<IconTile icon="headset" />}
-        title={selectedCompany.name}
-        subtitle={describeCompany(selectedCompany, values)}
-        onPress={companies.length > 1 ? () => setIsSheetOpen(true) : undefined}
+        title={selectedCompany?.name ?? 'Choose a company'}
+        subtitle={
+          selectedCompany
+            ? describeCompany(selectedCompany, values)
+            : 'The one you chose is no longer linked.'
+        }
+        onPress={companies.length > 1 || !selectedCompany ? () => setIsSheetOpen(true) : undefined}
       />
       {isSheetOpen && (
         <Sheet title="Send to" onClose={() => setIsSheetOpen(false)}>

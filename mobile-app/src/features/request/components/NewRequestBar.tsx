@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Column, Row } from '@/components/layout/Flex';
 import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useBasePlaces } from '@/features/location/hooks/usePlaceSearch';
 import { useClock } from '@/hooks/useClock';
 import { useAppNavigation } from '@/navigation/routes';
 import { useSession } from '@/providers/userScope';
@@ -22,7 +23,7 @@ function DraftNotice({ draft }: { draft: Draft }) {
   const message = useClock((now) =>
     joinParts(
       formatTypeAndMode(draft.payload),
-      `saved ${formatElapsedTime(draft.savedAt, now)} ago`,
+      `started ${formatElapsedTime(draft.createdAt, now)} ago`,
     ),
   );
 
@@ -58,8 +59,9 @@ export function NewRequestBar() {
   const draft = useDraft();
   const { startDraft } = useDraftActions();
   const { prefill } = useRecentRequestValues();
-  // Loaded on Home, so that the dispatch phone is cached before the connection is lost.
+  // Loaded on Home, so that these are cached before the connection is lost.
   useTransportCompanies();
+  useBasePlaces();
 
   return (
     <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>

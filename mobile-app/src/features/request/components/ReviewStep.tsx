@@ -1,4 +1,4 @@
-import { MODE_LABELS } from '@liftline/domain';
+import { getVehicleLabel, MODE_LABELS } from '@liftline/domain';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/composite/ListRow';
 import { TitledCard } from '@/components/composite/TitledCard';
@@ -12,7 +12,6 @@ import { TextButton } from '@/components/ui/TextButton';
 import { RequestSummary } from '@/features/incidents/components/RequestSummary';
 import { TurndownNotices } from '@/features/incidents/components/TurndownNotices';
 import type { Draft, RequestStep } from '@/store/draftStore';
-import { getVehicleLabel } from '@/utils/labels';
 import { detailsSchema } from '../detailsSchema';
 import { useTransportCompanies } from '../hooks/useTransportCompanies';
 import { buildRequestDetails } from '../requestBody';

@@ -6,12 +6,15 @@ import { NotConfirmedNotice } from '@/components/feedback/NotConfirmedNotice';
 import { Notice } from '@/components/feedback/Notice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { GuardedButton } from '@/components/ui/GuardedButton';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useIsOnline } from '@/hooks/useConnection';
 import type { Draft } from '@/store/draftStore';
 import { formatPhone } from '@/utils/phone';
+import { useRequestFormContext } from '../hooks/useRequestForm';
 import { SEND_REQUEST_MUTATION, useSendRequest } from '../hooks/useSendRequest';
 import { useTransportCompanies } from '../hooks/useTransportCompanies';
+import { SendWarnings } from './SendWarnings';
 
 interface SendBarProps {
   draft: Draft;
@@ -20,6 +23,7 @@ interface SendBarProps {
 
 export function SendBar({ draft, pickup }: SendBarProps) {
   const { selectedCompany: company } = useTransportCompanies(draft.payload);
+  const { setValue } = useRequestFormContext();
   const isOnline = useIsOnline();
   const callPhone = useCallPhone();
   const request = useSendRequest();
@@ -32,6 +36,7 @@ export function SendBar({ draft, pickup }: SendBarProps) {
 
   function sendRequest() {
     if (company) {
+      setValue('transportOrgId', company.id);
       request.mutate({ ...draft, payload: { ...draft.payload, transportOrgId: company.id } });
     }
   }
@@ -41,7 +46,7 @@ export function SendBar({ draft, pickup }: SendBarProps) {
     <>
       {!company && (
         <AppText variant="secondary" align="center">
-          There is no transport company to send to.
+          Choose a transport company in step 1.
         </AppText>
       )}
       {company && isBlocked && (
@@ -62,11 +67,12 @@ export function SendBar({ draft, pickup }: SendBarProps) {
           />
         </Notice>
       )}
+      {!isSending && !isBlocked && <SendWarnings draft={draft} pickup={pickup} />}
       {draft.wasUnlocked && !isSending && !isBlocked && (
         <Notice tone="danger" message="Your request did not arrive. Send it again." />
       )}
       {!isUnconfirmed(request.error) && <ErrorNotice error={request.error} onRetry={sendRequest} />}
-      <Button
+      <GuardedButton
         variant="danger"
         icon="paper-plane"
         label="Send request"

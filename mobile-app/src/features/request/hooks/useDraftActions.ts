@@ -1,5 +1,6 @@
 import { listCarriedTurndowns, type Incident } from '@liftline/domain';
 import { useStore } from 'zustand';
+import { wasPatientLoaded } from '@/features/incidents/incidentText';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/providers/appScope';
 import { useConfirmation } from '@/providers/DialogHost';
@@ -45,12 +46,14 @@ export function useDraftActions() {
 
   async function startDraft(payload: RequestValues, step: RequestStep = 1): Promise<void> {
     if (await discardDraft('Discard and start new')) {
+      const now = new Date().toISOString();
       draftStore.setState({
         draft: {
           clientId: generateId(),
           step,
           payload,
-          savedAt: new Date().toISOString(),
+          createdAt: now,
+          savedAt: now,
           isLocked: false,
           wasUnlocked: false,
         },
@@ -59,16 +62,20 @@ export function useDraftActions() {
     }
   }
 
-  async function requestAgain(incident: Incident): Promise<void> {
+  async function requestAgain(
+    incident: Incident,
+    values = convertIncidentToValues(incident),
+  ): Promise<void> {
     if (draftStore.getState().draft?.payload.previousIncident?.id === incident.id) {
       navigation.navigate('NewRequest', undefined, { pop: true });
       return;
     }
-    const previousIncident = { id: incident.id, turndowns: listCarriedTurndowns(incident) };
-    await startDraft(
-      { ...convertIncidentToValues(incident), transportOrgId: '', previousIncident },
-      4,
-    );
+    const previousIncident = {
+      id: incident.id,
+      turndowns: listCarriedTurndowns(incident),
+      wasPatientLoaded: wasPatientLoaded(incident),
+    };
+    await startDraft({ ...values, transportOrgId: '', previousIncident }, 4);
   }
 
   return { discardDraft, startDraft, requestAgain };

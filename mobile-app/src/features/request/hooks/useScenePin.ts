@@ -1,11 +1,10 @@
+import { getDistanceMeters } from '@liftline/domain';
 import { useApi } from '@/providers/userScope';
 import type { Pin } from '@/store/draftStore';
+import { replacePlaceNotes } from '../requestValues';
 import { useRequestFormContext } from './useRequestForm';
 
-/** Swaps the notes of the previous saved place for those of the next, and keeps what was typed. */
-function replacePlaceNotes(lzNotes: string, previousNotes = '', nextNotes = ''): string {
-  return [nextNotes, lzNotes.replace(previousNotes, '').trim()].filter(Boolean).join('\n');
-}
+const SAME_ADDRESS_METERS = 500;
 
 /** Returns the function that moves the scene's pin and updates what depends on it. */
 export function useScenePin(): (pin: Pin) => void {
@@ -21,15 +20,16 @@ export function useScenePin(): (pin: Pin) => void {
   }
 
   return (pin) => {
-    const { pin: previousPin, scene, isAddressTyped } = getValues();
+    const { pin: previousPin, scene, isAddressTyped, sentPin } = getValues();
     setValue(
       'scene.lzNotes',
       replacePlaceNotes(scene.lzNotes, previousPin?.place?.notes, pin.place?.notes),
     );
     setValue('pin', pin, { shouldDirty: true });
-    if (isAddressTyped) {
+    if (isAddressTyped || (sentPin && getDistanceMeters(sentPin, pin) <= SAME_ADDRESS_METERS)) {
       return;
     }
+    setValue('sentPin', undefined);
     setValue('address', pin.place?.address ?? '');
     if (!pin.place?.address) {
       // If geocoding fails, the pin keeps its coordinates and the address can be typed.

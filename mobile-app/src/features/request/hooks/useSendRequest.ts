@@ -31,7 +31,8 @@ export function useSendRequest() {
 
   async function sendDraft(draft: Draft) {
     // The lock is on disk before the request leaves, so a restart knows that it may exist.
-    await draftStore.setState({ draft: { ...draft, isLocked: true } });
+    // A full disk must not block the request; the lock then holds in memory only.
+    await Promise.allSettled([draftStore.setState({ draft: { ...draft, isLocked: true } })]);
     try {
       completeDraft(await api.incidents.createIncident(buildRequestBody(draft)));
     } catch (error) {

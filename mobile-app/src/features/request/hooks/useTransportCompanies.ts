@@ -1,7 +1,19 @@
+import type { TransportCompany } from '@liftline/domain';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/api/queryKeys';
 import { useApi } from '@/providers/userScope';
 import type { RequestValues } from '@/store/draftStore';
+
+export function hasTurnedDown(
+  company: TransportCompany,
+  values: RequestValues | undefined,
+): boolean {
+  return (
+    values?.previousIncident?.turndowns.some(
+      (turndown) => turndown.organizationName === company.name,
+    ) ?? false
+  );
+}
 
 /** Until the user chooses, the request goes to the oldest link that has not turned it down. */
 export function useTransportCompanies(values?: RequestValues) {
@@ -10,12 +22,8 @@ export function useTransportCompanies(values?: RequestValues) {
     queryFn: useApi().organization.listTransportCompanies,
   });
   const companies = companiesQuery.data ?? [];
-  const turndowns = values?.previousIncident?.turndowns ?? [];
-  const selectedCompany =
-    companies.find(({ id }) => id === values?.transportOrgId) ??
-    companies.find(
-      ({ name }) => !turndowns.some((turndown) => turndown.organizationName === name),
-    ) ??
-    companies[0];
+  const selectedCompany = values?.transportOrgId
+    ? companies.find(({ id }) => id === values.transportOrgId)
+    : (companies.find((company) => !hasTurnedDown(company, values)) ?? companies[0]);
   return { companiesQuery, companies, selectedCompany };
 }

@@ -31,10 +31,8 @@ function RequestSteps({ draft }: { draft: Draft }) {
   const navigation = useAppNavigation();
   const form = useRequestForm(draft.payload);
   const [onlySection, setOnlySection] = useState<DetailsSection>();
-  // A resumed draft keeps showing its original age, because its pin may be from an earlier scene.
-  const [resumedSaveTime] = useState(() =>
-    getElapsedSeconds(draft.savedAt, Date.now()) >= 60 ? draft.savedAt : undefined,
-  );
+  // A resumed draft shows its age, because its pin may be from an earlier scene.
+  const [isResumed] = useState(() => getElapsedSeconds(draft.createdAt, Date.now()) >= 60);
 
   useEffect(
     // The form mutates its values object, so the draft gets a copy.
@@ -66,7 +64,7 @@ function RequestSteps({ draft }: { draft: Draft }) {
 
   const formatSubtitle = (now: number) =>
     joinParts(
-      resumedSaveTime ? `Draft from ${formatElapsedTime(resumedSaveTime, now)} ago` : 'New request',
+      isResumed ? `Draft from ${formatElapsedTime(draft.createdAt, now)} ago` : 'New request',
       `Step ${step} of 4`,
     );
   const header = (

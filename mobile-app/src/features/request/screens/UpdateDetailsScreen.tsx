@@ -1,18 +1,26 @@
-import { formatDegreesMinutes, type Incident } from '@liftline/domain';
+import {
+  canRepeatRequest,
+  formatDegreesMinutes,
+  getIncidentStateLabel,
+  isActionAllowedInState,
+  type Incident,
+  type IncidentUpdate,
+} from '@liftline/domain';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { hasErrorCode } from '@/api/ApiError';
 import { LabeledValues } from '@/components/composite/LabeledValues';
 import { TitledCard } from '@/components/composite/TitledCard';
+import { Notice } from '@/components/feedback/Notice';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ActionFailure } from '@/features/incidents/components/ActionFailure';
 import { useIncident } from '@/features/incidents/hooks/useIncident';
-import { useDetailsUpdate } from '@/features/incidents/hooks/useIncidentActions';
+import { useIncidentChange } from '@/features/incidents/hooks/useIncidentActions';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { useSession } from '@/providers/userScope';
 import type { RequestValues } from '@/store/draftStore';
 import { ContactSection } from '../components/details/ContactSection';
 import { SceneSection } from '../components/details/SceneSection';
@@ -20,6 +28,7 @@ import { StakeholderSection } from '../components/details/StakeholderSection';
 import { SubmitDetailsButton } from '../components/details/SubmitDetailsButton';
 import { TransferSection } from '../components/details/TransferSection';
 import { LocationStep } from '../components/LocationStep';
+import { useDraftActions } from '../hooks/useDraftActions';
 import { useRequestForm, useRequestFormContext } from '../hooks/useRequestForm';
 import { buildIncidentUpdate, buildRequestDetails } from '../requestBody';
 import { convertIncidentToValues } from '../requestValues';
@@ -44,6 +53,27 @@ function LocationCard({ onEdit }: { onEdit: () => void }) {
   );
 }
 
+/** Replaces the send button once the incident takes no updates. The edits can go into a new request. */
+function ExpiredUpdateBar({ incident }: { incident: Incident }) {
+  const { requestAgain } = useDraftActions();
+  const canRequestAgain = canRepeatRequest(useSession(), incident);
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={getIncidentStateLabel(incident)}
+        message="This incident can no longer be updated."
+      />
+      {canRequestAgain && (
+        <SubmitDetailsButton
+          label="Request again with these details"
+          onSubmit={(values) => void requestAgain(incident, values)}
+        />
+      )}
+    </>
+  );
+}
+
 function UpdateDetailsForm({
   incident,
   editedValues,
@@ -55,14 +85,19 @@ function UpdateDetailsForm({
   // Changes are measured from the values at opening, so that later edits by others are not undone.
   const [initialValues] = useState(() => convertIncidentToValues(incident));
   const form = useRequestForm(editedValues ?? initialValues);
-  const detailsUpdate = useDetailsUpdate(incident.id);
+  const [version] = useState(incident.version);
+  const detailsUpdate = useIncidentChange(incident, (body: IncidentUpdate) => ({
+    kind: 'details_updated',
+    body,
+    version,
+  }));
   const [isEditingLocation, setIsEditingLocation] = useState(false);
   const closeLocation = () => setIsEditingLocation(false);
 
   useBackButton(closeLocation, isEditingLocation);
   useUnsavedChangesGuard({
     hasChanges: form.formState.isDirty || editedValues !== undefined,
-    isDone: detailsUpdate.isSuccess || hasErrorCode(detailsUpdate.error, 'STATUS_CONFLICT'),
+    isDone: detailsUpdate.isSuccess || incident.nextIncidentId !== null,
   });
 
   function sendUpdate(values: RequestValues) {
@@ -111,7 +146,13 @@ function UpdateDetailsForm({
               onBack={() => navigation.goBack()}
             />
           }
-          footer={footer}
+          footer={
+            isActionAllowedInState(incident, 'updateIncidentDetails') ? (
+              footer
+            ) : (
+              <ExpiredUpdateBar incident={incident} />
+            )
+          }
         >
           <LocationCard onEdit={() => setIsEditingLocation(true)} />
           <StakeholderSection isInitiallyExpanded={false} />

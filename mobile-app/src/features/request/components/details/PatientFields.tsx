@@ -40,7 +40,7 @@ export function PatientCountField() {
   );
 }
 
-export function WeightField({ hint }: { hint: string | undefined }) {
+export function WeightField() {
   const { control } = useRequestFormContext();
   const {
     field: { ref, value: weight, onChange, onBlur },
@@ -48,7 +48,7 @@ export function WeightField({ hint }: { hint: string | undefined }) {
   } = useController({ control, name: 'scene.weight' });
 
   return (
-    <FieldFrame label="Weight estimate" hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label="Weight estimate" error={fieldState.error?.message}>
       <Row>
         <Column grow>
           <TextField

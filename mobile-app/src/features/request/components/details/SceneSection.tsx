@@ -1,8 +1,9 @@
 import { useController } from 'react-hook-form';
 import { FormTextField } from '@/components/composite/FormFields';
 import { TitledCard } from '@/components/composite/TitledCard';
+import { Notice } from '@/components/feedback/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { AGE_GROUP_LABELS, listOptions } from '@/utils/labels';
+import { AGE_GROUP_LABELS, getSiteNotesLabel, listOptions } from '@/utils/labels';
 import { useRequestFormContext } from '../../hooks/useRequestForm';
 import { KeywordField } from './KeywordField';
 import { PatientCountField, WeightField } from './PatientFields';
@@ -20,7 +21,8 @@ const COMPLAINT_KEYWORDS = [
 const HAZARD_KEYWORDS = ['Wires', 'Traffic', 'Trees', 'Slope', 'Dust', 'Snow', 'Towers', 'Hazmat'];
 
 export function SceneSection() {
-  const { control } = useRequestFormContext();
+  const { control, getValues } = useRequestFormContext();
+  const mode = getValues('mode');
   const {
     field: { value: ageGroup, onChange: setAgeGroup },
   } = useController({ control, name: 'scene.ageGroup' });
@@ -41,13 +43,13 @@ export function SceneSection() {
         hint="Leave out patient names."
         keywords={COMPLAINT_KEYWORDS}
       />
-      <WeightField
-        hint={
-          ageGroup === 'neonate'
-            ? 'This is sent in whole kilograms. Add the exact weight to the complaint.'
-            : undefined
-        }
-      />
+      <WeightField />
+      {ageGroup === 'neonate' && (
+        <Notice
+          tone="primary"
+          message="This is sent in whole kilograms. Add the exact weight to the complaint."
+        />
+      )}
       <KeywordField
         name="scene.hazards"
         label="Hazards"
@@ -57,15 +59,15 @@ export function SceneSection() {
       <FormTextField
         control={control}
         name="scene.lzNotes"
-        label="LZ notes"
-        placeholder="Surface, size, markings"
+        label={getSiteNotesLabel(mode)}
+        placeholder={mode === 'ground' ? 'Entrance, gate, parking' : 'Surface, size, markings'}
         multiline
         returnKeyType="next"
       />
       <FormTextField
         control={control}
         name="scene.radioChannel"
-        label="Ground contact radio channel"
+        label={mode === 'ground' ? 'Radio channel' : 'Ground contact radio channel'}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="next"

@@ -19,8 +19,9 @@ function HospitalChips() {
   const basePosition = useBasePosition();
   const [pin, facility] = useWatch({ control, name: ['pin', 'stakeholder.receivingFacility'] });
   const [searchText] = useDebounce(facility.trim(), SEARCH_DELAY_MS);
-  const matchingHospitals = usePlaceSearch(searchText, pin ?? basePosition).data?.hospitals ?? [];
-  const nearestHospitals = usePlaceSearch('', pin ?? basePosition).data?.hospitals ?? [];
+  const matchingHospitals =
+    usePlaceSearch(searchText, pin ?? basePosition).results?.hospitals ?? [];
+  const nearestHospitals = usePlaceSearch('', pin ?? basePosition).results?.hospitals ?? [];
   const hospitals = matchingHospitals.length > 0 ? matchingHospitals : nearestHospitals;
 
   if (hospitals.length === 0) {
