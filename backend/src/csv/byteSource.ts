@@ -1,18 +1,19 @@
 import { isAscii } from 'node:buffer';
-import { setImmediate } from 'node:timers/promises';
 import { analyse } from 'chardet';
+import { waitForIdleEventLoop } from '../lifecycle/waitForIdleEventLoop';
 
 /** Reads a file from its start. It is called once for each pass over the file. */
 export type ByteSource = () => AsyncIterable<Buffer>;
 
-const CHUNK_SIZE = 4096;
+const CHUNK_SIZE = 16_384;
 const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 
 /** Yields to the event loop between chunks, so that parsing a large upload delays no other call. */
 export function createBufferSource(buffer: Buffer): ByteSource {
   return async function* readChunks() {
     for (let offset = 0; offset < buffer.length; offset += CHUNK_SIZE) {
-      yield await setImmediate(buffer.subarray(offset, offset + CHUNK_SIZE));
+      await waitForIdleEventLoop();
+      yield buffer.subarray(offset, offset + CHUNK_SIZE);
     }
   };
 }

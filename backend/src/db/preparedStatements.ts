@@ -15,3 +15,15 @@ export function prepareQuery<Query extends Knex.QueryBuilder>(
   query.options({ name });
   return query;
 }
+
+/** Runs finished SQL as a prepared statement. Its rows keep the keys that the SQL gives them. */
+export async function runPreparedSql<Row>(
+  database: Knex,
+  sql: string,
+  bindings: readonly Knex.RawBinding[],
+): Promise<Row[]> {
+  const { rows } = await database
+    .raw<{ rows: Row[] }>(sql, bindings)
+    .options({ name: hash('sha1', sql) });
+  return rows;
+}

@@ -1,8 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Knex } from 'knex';
 import { hasPendingQueries } from '../db/connection';
+import { ALERT_BATCH_WINDOW_MS } from '../repositories/alertRecipients';
 
-const POLL_INTERVAL_MS = 20;
+// An alert waits for its batch before its first query.
+const POLL_INTERVAL_MS = 2 * ALERT_BATCH_WINDOW_MS;
 // Above the mailer's and the alerts' own timeouts, so that their failure is logged before the exit.
 const SEND_TIMEOUT_MS = 11_000;
 

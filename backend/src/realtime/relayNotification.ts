@@ -44,7 +44,7 @@ export async function relayNotification(
       await announceSessionChange(database, io, getOrganizationRoom(notification.orgId));
       break;
     case 'alert':
-      io.to(getUserRoom(notification.userId)).emit('alert:new', notification.alert);
+      io.to(notification.userIds.map(getUserRoom)).emit('alert:new', notification.alert);
       break;
   }
 }

@@ -1,4 +1,6 @@
 import type { Principal, PushToken } from '@liftline/domain';
+import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { acquireAdvisoryLock } from '../db/locks';
 import { prepareQuery } from '../db/preparedStatements';
@@ -8,16 +10,34 @@ export interface AlertRecipient extends Principal {
   orgId: string;
 }
 
-/** The users of `orgIds` who can sign in. */
-export function selectAlertRecipients(database: Knex, orgIds: string[]): Promise<AlertRecipient[]> {
+/** Alerts that start within this time share their queries, which leaves time for status events. */
+export const ALERT_BATCH_WINDOW_MS = 50;
+
+function selectAlertRecipients(database: Knex, orgIds: string[]): Promise<AlertRecipient[]> {
   return prepareQuery(
     database('users')
       .join('organizations', 'organizations.id', 'orgId')
-      .whereIn('orgId', orgIds)
+      .whereRaw('org_id = any(?)', [orgIds])
       .where({ active: true })
       .whereNotNull('passwordHash')
       .select<AlertRecipient[]>('users.id', 'orgId', 'role', 'kind as orgKind'),
   );
+}
+
+const getRecipientLoader = memoize(
+  (database: Knex) =>
+    new DataLoader(
+      async (orgIdLists: readonly string[][]) => {
+        const users = await selectAlertRecipients(database, orgIdLists.flat());
+        return orgIdLists.map((orgIds) => users.filter((user) => orgIds.includes(user.orgId)));
+      },
+      { cache: false, batchScheduleFn: (runBatch) => setTimeout(runBatch, ALERT_BATCH_WINDOW_MS) },
+    ),
+);
+
+/** The users of `orgIds` who can sign in. */
+export function loadAlertRecipients(database: Knex, orgIds: string[]): Promise<AlertRecipient[]> {
+  return getRecipientLoader(database).load(orgIds);
 }
 
 export function selectPushTokens(

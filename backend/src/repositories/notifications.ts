@@ -1,6 +1,6 @@
 import type { AircraftPositionEvent, Alert, IncidentEventName } from '@liftline/domain';
 import type { Knex } from 'knex';
-import { prepareQuery } from '../db/preparedStatements';
+import { prepareQuery, runPreparedSql } from '../db/preparedStatements';
 
 export const NOTIFICATION_CHANNEL = 'liftline';
 
@@ -13,7 +13,7 @@ export type Notification =
   | { kind: 'sessionsRevoked'; userId: string }
   | { kind: 'userChanged'; userId: string }
   | { kind: 'organizationChanged'; orgId: string }
-  | { kind: 'alert'; userId: string; alert: Alert };
+  | { kind: 'alert'; userIds: string[]; alert: Alert };
 
 function buildNotifyQuery(database: Knex, notifications: Notification[]) {
   const payloads = JSON.stringify(notifications);
@@ -43,5 +43,6 @@ export async function writeAndPublish(
   for (const [index, write] of writes.entries()) {
     query.with(`write${index}`, write);
   }
-  await prepareQuery(query);
+  const { sql, bindings } = query.toSQL();
+  await runPreparedSql(database, sql, bindings);
 }

@@ -8,16 +8,16 @@ import {
 import type { Knex } from 'knex';
 import { selectPage, type SortOrder } from '../pagination';
 import type { Actor } from '../sessions';
-import { buildIncidentQuery } from './incidentDetails';
+import { INCIDENT_JSON } from './incidentJson';
 
 const CLOSED_OR_CREATED_AT = 'coalesce(closed_at, created_at)';
 
-const LATEST_FIRST: SortOrder<Incident> = {
+const LATEST_FIRST: SortOrder<{ id: string; incident: Incident }> = {
   sortExpression: 'listed_at',
   sortType: 'timestamp',
   idColumn: 'match_id',
   direction: 'desc',
-  getSortValue: (incident) => incident.closedAt ?? incident.createdAt,
+  getSortValue: ({ incident }) => incident.closedAt ?? incident.createdAt,
 };
 
 /** Selects only indexed columns, so that a search by number reads no row that it rejects. */
@@ -59,15 +59,15 @@ function buildMatchQuery(database: Knex, actor: Actor, filter: IncidentListQuery
   return query;
 }
 
-export function selectIncidents(
+export async function selectIncidents(
   database: Knex,
   actor: Actor,
   filter: IncidentListQuery,
 ): Promise<Page<Incident>> {
   const matches = buildMatchQuery(database, actor, filter).as('matches');
-  return selectPage(
-    buildIncidentQuery(database).join(matches, 'matchId', 'id'),
-    LATEST_FIRST,
-    filter,
-  );
+  const query = database('incidents')
+    .join(matches, 'matchId', 'id')
+    .select('id', database.raw(`${INCIDENT_JSON} as incident`));
+  const { items, nextCursor } = await selectPage(query, LATEST_FIRST, filter);
+  return { items: items.map((row) => row.incident), nextCursor };
 }

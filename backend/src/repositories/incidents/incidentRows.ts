@@ -1,8 +1,9 @@
 import type { Incident, IncidentEvent } from '@liftline/domain';
 import type { Knex } from 'knex';
-import { prepareQuery } from '../../db/preparedStatements';
+import { prepareQuery, runPreparedSql } from '../../db/preparedStatements';
 import { getOnlyRow } from '../rows';
 import type { Actor } from '../sessions';
+import { INCIDENT_ROW_JSON } from './incidentJson';
 
 type DerivedField =
   | 'requestingOrg'
@@ -24,13 +25,12 @@ export type IncidentColumns = Partial<Omit<IncidentRow, 'id'>>;
 
 export type TimelineEntry = Pick<IncidentEvent, 'kind' | 'eventData'>;
 
-/** The columns that the API returns as they are stored. */
-export const STORED_INCIDENT_COLUMNS = `
-  id, number, client_id, version, requesting_org_id, transport_org_id, created_by, type, mode,
-  status, lat, lng, address, place, sending_hospital, receiving_hospital, stakeholder, scene,
-  contact, transfer, aircraft_id, eta_minutes, estimated_arrival_at, decline_reason,
-  decline_category, abort, prior_turndown, turndowns, previous_incident_id, created_at,
-  updated_at, closed_at`;
+export interface LockedIncidentRow extends IncidentRow {
+  /** As of the call for the lock. An event committed during the wait is one that nobody has seen. */
+  awaitsAcknowledgement: boolean;
+}
+
+const LOCK_INCIDENT = `select ${INCIDENT_ROW_JSON} as incident from (select * from incidents where id = ? for update) as incidents`;
 
 // pg would send a JavaScript array as a PostgreSQL array, not as JSON.
 function serializeColumns({ turndowns, ...columns }: IncidentColumns) {
@@ -66,17 +66,14 @@ export async function incrementIncidentVersion(
 }
 
 /** The row lock serializes concurrent changes of one incident. */
-export function lockIncident(
+export async function lockIncident(
   transaction: Knex.Transaction,
   incidentId: string,
-): Promise<IncidentRow | undefined> {
-  return prepareQuery(
-    transaction<IncidentRow>('incidents')
-      .where({ id: incidentId })
-      .forUpdate()
-      .first<IncidentRow | undefined>(transaction.raw(`${STORED_INCIDENT_COLUMNS}, tail_number`)),
-    'lockIncident',
-  );
+): Promise<LockedIncidentRow | undefined> {
+  const [row] = await runPreparedSql<{ incident: LockedIncidentRow }>(transaction, LOCK_INCIDENT, [
+    incidentId,
+  ]);
+  return row?.incident;
 }
 
 export async function selectIncidentRow(database: Knex, incidentId: string): Promise<IncidentRow> {

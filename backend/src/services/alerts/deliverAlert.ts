@@ -1,7 +1,7 @@
 import type { AlertPayload, AlertType } from '@liftline/domain';
 import { withTimeout } from 'es-toolkit';
 import { describeError } from '../../config/logger';
-import { selectAlertRecipients, type AlertRecipient } from '../../repositories/alertRecipients';
+import { loadAlertRecipients, type AlertRecipient } from '../../repositories/alertRecipients';
 import type { ServiceContext } from '../context';
 
 const GATEWAY_TIMEOUT_MS = 6000;
@@ -37,7 +37,7 @@ export async function deliverAlert(
   }
 
   try {
-    const users = await selectAlertRecipients(database, orgIds);
+    const users = await loadAlertRecipients(database, orgIds);
     const sends = users.filter(isRecipient).map((user) => sendToUser(user.id));
     await withTimeout(() => Promise.all(sends), GATEWAY_TIMEOUT_MS);
   } catch (error) {

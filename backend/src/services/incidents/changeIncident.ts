@@ -17,6 +17,7 @@ import {
   lockIncident,
   type IncidentColumns,
   type IncidentRow,
+  type LockedIncidentRow,
   type TimelineEntry,
 } from '../../repositories/incidents/incidentRows';
 import type { Actor } from '../../repositories/sessions';
@@ -29,7 +30,7 @@ import { recordIncidentEvent } from './recordIncidentEvent';
 export interface LockedIncident {
   transaction: Knex.Transaction;
   actor: Actor;
-  incident: IncidentRow;
+  incident: LockedIncidentRow;
   /** The version that the actor saw when deciding on the change. */
   seenVersion: number;
   changedAt: Date;
@@ -64,14 +65,11 @@ export async function lockReadableIncident(
   };
 }
 
-/** Writes the change, increments `version` and records the event. */
-export async function writeIncidentChange(
+/** Changing an incident acknowledges the event that the actor's organization awaited. */
+async function acknowledgeByChange(
   { transaction, actor, incident, seenVersion, changedAt }: LockedIncident,
-  { columns, ...entry }: IncidentChange,
-): Promise<IncidentRow> {
-  const updatedAt = changedAt.toISOString();
-
-  // Changing an incident acknowledges the event that the actor's organization awaited.
+  { columns }: IncidentChange,
+): Promise<void> {
   const cause = await deletePendingAcknowledgement(
     transaction,
     incident.id,
@@ -82,14 +80,27 @@ export async function writeIncidentChange(
     await insertIncidentEvent(
       transaction,
       actor,
-      { ...incident, updatedAt },
+      { ...incident, updatedAt: changedAt.toISOString() },
       { kind: 'acknowledged', eventData: { cause } },
     );
   } else if (incident.status === 'requested' && columns.status) {
     // The request is answered, so what remains unseen is a pin that moved after `seenVersion`.
     await updateAcknowledgementCause(transaction, incident.id, actor.orgId, 'pin_moved');
   }
+}
 
+/** Writes the change, increments `version` and records the event. */
+export async function writeIncidentChange(
+  locked: LockedIncident,
+  change: IncidentChange,
+): Promise<IncidentRow> {
+  const { transaction, actor, incident, changedAt } = locked;
+  const { columns, ...entry } = change;
+  if (incident.awaitsAcknowledgement) {
+    await acknowledgeByChange(locked, change);
+  }
+
+  const updatedAt = changedAt.toISOString();
   const changedColumns = { ...columns, version: incident.version + 1, updatedAt };
   const changedIncident = { ...incident, ...changedColumns };
   const writes = [buildIncidentUpdate(transaction, incident.id, changedColumns)];

@@ -12,6 +12,7 @@ import { getCell } from '../../csv/columns';
 import { openTable, type ParsedRow } from '../../csv/openTable';
 import { analyzeTable } from '../../db/bulkInsert';
 import { ApiError } from '../../errors';
+import { waitForIdleEventLoop } from '../../lifecycle/waitForIdleEventLoop';
 import { insertPlaces, selectSavedIndexes } from '../../repositories/places';
 import type { UserContext } from '../context';
 import { runPlacesTransaction } from './managePlaces';
@@ -61,6 +62,7 @@ async function separateSavedRows(database: Knex, orgId: string, rows: PlaceRow[]
   const newPlaces: PlaceInput[] = [];
   const savedRows: SkippedRow[] = [];
   for (const batch of chunk(rows, BATCH_SIZE)) {
+    await waitForIdleEventLoop();
     const places = batch.map(({ record }) => record);
     const savedIndexes = new Set(await selectSavedIndexes(database, orgId, places));
     for (const [index, { lineNumber, record }] of batch.entries()) {
@@ -79,6 +81,7 @@ function storeNewPlaces(context: UserContext, rows: PlaceRow[]) {
   return runPlacesTransaction(context, async (transaction) => {
     const separatedRows = await separateSavedRows(transaction, orgId, rows);
     for (const batch of chunk(separatedRows.newPlaces, BATCH_SIZE)) {
+      await waitForIdleEventLoop();
       await insertPlaces(transaction, orgId, batch);
     }
     await analyzeTable(transaction, 'places');
