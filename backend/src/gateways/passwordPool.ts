@@ -12,8 +12,8 @@ const BCRYPT_HASH_LENGTH = 60;
 // Well formed, so that verifying against it takes as long as against a stored hash.
 const UNMATCHABLE_HASH = genSaltSync(BCRYPT_COST).padEnd(BCRYPT_HASH_LENGTH, '.');
 
-// One core stays free for the event loop.
-const THREAD_COUNT = clamp(availableParallelism() - 1, 1, 4);
+// Half of the cores stay free for the event loop and its garbage collector.
+const THREAD_COUNT = clamp(Math.floor(availableParallelism() / 2), 1, 4);
 // At about 300 ms a hash, the last queued task finishes within the app's 15 s timeout.
 export const MAX_QUEUED_TASK_COUNT = THREAD_COUNT * 32;
 
