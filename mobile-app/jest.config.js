@@ -4,7 +4,7 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.TZ = 'America/Denver';
 
 // These ship ES modules or uncompiled worklets.
-const TRANSFORMED_PACKAGES = ['uuid', 'p-timeout', '@shopify/flash-list', '@gorhom/bottom-sheet'];
+const TRANSFORMED_PACKAGES = ['uuid', 'p-timeout', '@gorhom/bottom-sheet'];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 function createProject(platform, testMatch) {

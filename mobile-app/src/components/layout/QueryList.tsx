@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyView, type EmptyViewProps } from '@/components/feedback/EmptyView';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
@@ -21,7 +20,7 @@ interface QueryListProps<Item> {
   /** The result of `useQuery` or `useInfiniteQuery`, with the items as `data`. */
   query: ListQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-  getItemType?: (item: Item) => string;
+
   empty: EmptyViewProps;
   header?: ReactElement;
 }
@@ -30,7 +29,6 @@ interface QueryListProps<Item> {
 export function QueryList<Item extends { id: string }>({
   query,
   renderItem,
-  getItemType,
   empty,
   header,
 }: QueryListProps<Item>) {
@@ -52,14 +50,13 @@ export function QueryList<Item extends { id: string }>({
   // Offline, the connection banner already explains a failed refetch.
   const refetchError = query.data && !isOffline ? query.error : null;
 
+  // FlashList 2 throws if a row's layout event arrives after the list has shrunk, as Active's can.
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       keyExtractor={(item) => item.id}
-      getItemType={getItemType}
-      // By default a new first item is inserted above the viewport, where nobody would see it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshing={isRefreshing && query.isFetching}

@@ -68,7 +68,7 @@ export function ActiveScreen() {
         query={rowsQuery}
         header={permission === 'granted' ? undefined : <AlertPermissionNotice />}
         empty={{ icon: 'rotor', title: 'No active incidents', message: EMPTY_MESSAGES[role] }}
-        getItemType={(row) => ('sectionTitle' in row ? 'section' : 'incident')}
+
         renderItem={(row) =>
           'sectionTitle' in row ? (
             <SectionLabel>{row.sectionTitle}</SectionLabel>
