@@ -3,6 +3,7 @@ import { useAlertDelivery } from '@/features/alerts/hooks/useAlertDelivery';
 import { usePushRegistration } from '@/features/alerts/hooks/useNotificationPermission';
 import { useSessionRenewal } from '@/features/auth/hooks/useSessionRenewal';
 import { useIncidentEvents } from '@/features/incidents/hooks/useIncidentEvents';
+import { useSettledChangeRemoval } from '@/features/incidents/hooks/useSettledChangeRemoval';
 import { useMessageDelivery } from '@/features/messages/hooks/useMessageDelivery';
 import { useLockedDraftResolution } from '@/features/request/hooks/useLockedDraftResolution';
 import { usePermission } from '@/hooks/usePermission';
@@ -16,6 +17,7 @@ function KeepAwake() {
 export function SessionTasks() {
   useSessionRenewal();
   useIncidentEvents();
+  useSettledChangeRemoval();
   useMessageDelivery();
   useLockedDraftResolution();
   useAlertDelivery();

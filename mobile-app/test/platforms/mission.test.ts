@@ -1,6 +1,5 @@
 // These tests run under both presets, and cover each control that differs between the platforms.
-import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   advanceIncident,
@@ -10,6 +9,7 @@ import {
   openIncident,
   openLocationStep,
   openReviewStep,
+  pickCategory,
   renderApp,
   renderSignedInApp,
   runAction,
@@ -20,13 +20,6 @@ import {
   tapGuardedButton,
   typeText,
 } from '../support';
-
-async function pickCategory(category) {
-  if (Platform.OS === 'ios') {
-    await tapControl('Category');
-  }
-  await runAction(() => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', category));
-}
 
 it('lets a dispatcher sign in, send a request and follow it to Closed', async () => {
   await renderApp();

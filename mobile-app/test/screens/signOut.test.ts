@@ -11,6 +11,7 @@ import {
   MEDIC,
   openMessages,
   openReviewStep,
+  openSignOutDialog,
   openTab,
   phone,
   readAsyncStorage,
@@ -32,11 +33,6 @@ let incident;
 beforeEach(async () => {
   incident = await createTestIncident();
 });
-
-async function openSignOutDialog() {
-  await openTab('Profile');
-  await tapControl('Sign out');
-}
 
 async function queueMessageAndReturnHome() {
   await openMessages(incident);

@@ -1,6 +1,7 @@
-import type { Coordinates, Incident, User } from '@liftline/domain';
+import type { Coordinates, Incident, ReasonCategory, User } from '@liftline/domain';
+import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import type { MapProps } from '@/adapters/types';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/GuardedButton';
 import { PASSWORD, SCENE_POSITION } from '../server/fixtures';
@@ -34,6 +35,13 @@ export async function typeSearch(label: string, text: string): Promise<void> {
   await advanceTime(SECOND_MS);
 }
 
+export async function pickCategory(category: ReasonCategory): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await tapControl('Category');
+  }
+  await runAction(() => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', category));
+}
+
 export async function openTab(name: 'Active' | 'Recent' | 'Messages' | 'Profile'): Promise<void> {
   await tapControl(name);
 }
@@ -44,9 +52,13 @@ export async function signIn({ email }: Pick<User, 'email'>, password = PASSWORD
   await tapControl('Sign in');
 }
 
-export async function signOut(): Promise<void> {
+export async function openSignOutDialog(): Promise<void> {
   await openTab('Profile');
   await tapControl('Sign out');
+}
+
+export async function signOut(): Promise<void> {
+  await openSignOutDialog();
   await tapControl('Sign out');
 }
 
