@@ -43,6 +43,15 @@ test('profile', async ({ openPhone }) => {
   await inspectScreen(page, 'profile-change-password', 'Save password');
 });
 
+test('silenced alerts', async ({ openPhone }) => {
+  const page = await openPhone(EMAILS.specialist, {
+    silencedAlertTypes: ['new_request', 'message'],
+  });
+  await inspectScreen(page, 'home-silenced-alerts', 'Some alerts are silenced');
+  await openTab(page, 'Profile');
+  await inspectScreen(page, 'profile-silenced-alerts', 'Notifications are partly silenced');
+});
+
 test('list states', async ({ openPhone }) => {
   const page = await openPhone(EMAILS.dispatcher);
   await inspectScreen(page, 'home-dispatcher', 'En route');

@@ -5,6 +5,7 @@ import { allowBrowserPreview } from '@liftline/dev-server/allowBrowserPreview';
 import { signInSeedUser, type CallApi } from '@liftline/dev-server/apiClient';
 import { readDevelopmentSettings } from '@liftline/dev-server/developmentSettings';
 import { FakePushGateway } from '@liftline/dev-server/FakePushGateway';
+import type { AlertType } from '@liftline/domain';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { signIn } from './appActions';
 
@@ -29,6 +30,7 @@ export interface TestServer {
 
 interface PhoneOptions {
   notificationPermission?: 'granted' | 'denied' | 'undetermined';
+  silencedAlertTypes?: AlertType[];
   isLocationPermitted?: boolean;
 }
 
@@ -64,7 +66,14 @@ export const test = base.extend<Fixtures>({
     const uncaughtErrors: Error[] = [];
 
     await provide(
-      async (email, { notificationPermission = 'granted', isLocationPermitted = true } = {}) => {
+      async (
+        email,
+        {
+          notificationPermission = 'granted',
+          silencedAlertTypes = [],
+          isLocationPermitted = true,
+        } = {},
+      ) => {
         const origin = String(process.env.PREVIEW_URL);
         const context = await browser.newContext({
           reducedMotion: 'reduce',
@@ -79,6 +88,7 @@ export const test = base.extend<Fixtures>({
                 origin,
                 localStorage: [
                   { name: 'preview:notificationPermission', value: notificationPermission },
+                  { name: 'preview:silencedAlertTypes', value: silencedAlertTypes.join(',') },
                 ],
               },
             ],

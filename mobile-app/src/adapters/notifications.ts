@@ -18,6 +18,11 @@ async function createAndroidChannels(): Promise<void> {
   }
 }
 
+/** A blocked channel has the importance NONE, and a silent one MIN or LOW. */
+function isChannelSilenced({ importance, sound }: Notifications.NotificationChannel): boolean {
+  return importance < Notifications.AndroidImportance.DEFAULT || sound === null;
+}
+
 function convertPermission({
   status,
   granted,
@@ -69,6 +74,15 @@ export function createNotificationAdapter(): NotificationAdapter {
     async requestPermission() {
       await channelCreation;
       return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    async listSilencedAlertTypes() {
+      if (Platform.OS !== 'android') {
+        return [];
+      }
+      const channels = await Notifications.getNotificationChannelsAsync();
+      const silencedChannelIds = channels.filter(isChannelSilenced).map(({ id }) => id);
+      return ALERT_TYPES.filter((type) => silencedChannelIds.includes(ALERT_TONES[type].channelId));
     },
 
     openSettings: () => Linking.openSettings(),

@@ -55,6 +55,8 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface NotificationAdapter {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Lists the types whose Android channel the user has blocked or muted. iOS has no channels. */
+  listSilencedAlertTypes(): Promise<AlertType[]>;
   openSettings(): Promise<void>;
   /** Rejects if the build or the phone has no push service. */
   getPushToken(): Promise<PushToken>;

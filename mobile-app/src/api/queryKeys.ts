@@ -3,6 +3,7 @@ import type { PlaceSearchQuery, ThreadReference } from '@liftline/domain';
 export const queryKeys = {
   session: ['session'],
   notificationPermission: ['notificationPermission'],
+  silencedAlertTypes: ['silencedAlertTypes'],
   pushRegistration: ['pushRegistration'],
   transportCompanies: ['transportCompanies'],
   organizationLinks: ['organizationLinks'],

@@ -1,18 +1,19 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { ALERT_TYPES } from '@liftline/domain';
+import { ALERT_TONES, ALERT_TYPES } from '@liftline/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotificationAdapter } from '@/adapters/notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6 },
   PermissionStatus: { DENIED: 'denied' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -142,6 +143,43 @@ it.each([
   notificationsMock.getPermissionsAsync.mockResolvedValue(permissionStatus);
 
   expect(await adapter.getPermission()).toBe(expectedPermission);
+});
+
+describe('silenced alert types', () => {
+  if (Platform.OS === 'android') {
+    const { NONE, MIN, LOW, DEFAULT, HIGH } = Notifications.AndroidImportance;
+
+    function setMessageChannel(settings) {
+      notificationsMock.getNotificationChannelsAsync.mockResolvedValue([
+        { id: ALERT_TONES.new_request.channelId, importance: HIGH, sound: 'custom' },
+        { id: ALERT_TONES.message.channelId, importance: HIGH, sound: 'custom', ...settings },
+      ]);
+    }
+
+    it.each([
+      ['is blocked', { importance: NONE }],
+      ['is minimized', { importance: MIN }],
+      ['is silent', { importance: LOW }],
+      ['has no sound', { sound: null }],
+    ])('include the type whose channel %s', async (_name, settings) => {
+      setMessageChannel(settings);
+
+      expect(await adapter.listSilencedAlertTypes()).toEqual(['message']);
+    });
+
+    it.each([
+      ['sounds without a banner', { importance: DEFAULT }],
+      ['has another sound', { sound: 'default' }],
+    ])('exclude the type whose channel %s', async (_name, settings) => {
+      setMessageChannel(settings);
+
+      expect(await adapter.listSilencedAlertTypes()).toEqual([]);
+    });
+  } else {
+    it('are empty on iOS', async () => {
+      expect(await adapter.listSilencedAlertTypes()).toEqual([]);
+    });
+  }
 });
 
 it('returns the device’s own push token', async () => {

@@ -169,6 +169,56 @@ describe('notification permission', () => {
   });
 });
 
+describe('a silenced New request channel', () => {
+  const WARNING = /You won’t hear “New request” alerts/;
+
+  it.each(['Active', 'Profile'] as const)('is named on %s', async (tabName) => {
+    phone.silencedAlertTypes = ['new_request'];
+    await renderSignedInApp(SPECIALIST);
+
+    await openTab(tabName);
+
+    expect(screen.getByText(WARNING)).toBeVisible();
+  });
+
+  it('leads to the settings', async () => {
+    phone.silencedAlertTypes = ['new_request'];
+    await renderSignedInApp(SPECIALIST);
+
+    await tapControl('Open settings');
+
+    expect(phone.settingsOpenCount).toBe(1);
+  });
+
+  it('is ignored for a role that receives no requests', async () => {
+    phone.silencedAlertTypes = ['new_request'];
+
+    await renderSignedInApp(DISPATCHER);
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+
+  it('is read again on the return from the settings', async () => {
+    phone.silencedAlertTypes = ['new_request'];
+    await renderSignedInApp(SPECIALIST);
+    await runAction(() => phone.setAppState('background'));
+    phone.silencedAlertTypes = [];
+
+    await runAction(() => phone.setAppState('active'));
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+
+  it('is detected at the next alert if the app stayed in the foreground', async () => {
+    await renderSignedInApp(SPECIALIST);
+    phone.silencedAlertTypes = ['new_request'];
+
+    await sendAlert(SPECIALIST, buildAlert('new_request', incident));
+
+    expect(screen.getByText(WARNING)).toBeVisible();
+  });
+});
+
 it('previews each tone on Profile', async () => {
   await renderSignedInApp(DISPATCHER);
   await openTab('Profile');

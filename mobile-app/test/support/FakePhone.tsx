@@ -25,6 +25,7 @@ export class FakePhone {
   isLocationPermitted = true;
   position = Promise.resolve(DEVICE_POSITION);
   notificationPermission: NotificationPermission = 'granted';
+  silencedAlertTypes: AlertType[] = [];
   pushToken = Promise.resolve<PushToken>({ token: 'phone-push-token', platform: 'ios' });
   settingsOpenCount = 0;
   presentedAlerts: Alert[] = [];
@@ -89,6 +90,7 @@ export class FakePhone {
           this.notificationPermission = 'granted';
           return Promise.resolve(this.notificationPermission);
         },
+        listSilencedAlertTypes: () => Promise.resolve(this.silencedAlertTypes),
         openSettings: () => {
           this.settingsOpenCount += 1;
           return Promise.resolve();

@@ -1,9 +1,11 @@
-import type { Alert } from '@liftline/domain';
+import { ALERT_TYPES, type Alert } from '@liftline/domain';
 import { create } from 'zustand';
 import type { NotificationAdapter, NotificationPermission } from '@/adapters/types';
 import { playBrowserTone } from './playBrowserTone';
 
 const PERMISSION_KEY = 'preview:notificationPermission';
+/** Holds a comma-separated list of alert types. */
+const SILENCED_TYPES_KEY = 'preview:silencedAlertTypes';
 
 interface NotificationTray {
   alert?: Alert;
@@ -23,8 +25,18 @@ export const fakeNotifications: NotificationAdapter = {
       (localStorage.getItem(PERMISSION_KEY) ?? 'undetermined') as NotificationPermission,
     ),
   requestPermission: grantPermission,
-  openSettings: () => grantPermission().then(() => location.reload()),
   getPushToken: () => Promise.resolve({ token: 'browser-preview', platform: 'android' }),
+
+  listSilencedAlertTypes() {
+    const storedTypes = localStorage.getItem(SILENCED_TYPES_KEY)?.split(',') ?? [];
+    return Promise.resolve(ALERT_TYPES.filter((type) => storedTypes.includes(type)));
+  },
+
+  async openSettings() {
+    localStorage.removeItem(SILENCED_TYPES_KEY);
+    await grantPermission();
+    location.reload();
+  },
 
   async presentAlert(alert) {
     useNotificationTray.setState({ alert });

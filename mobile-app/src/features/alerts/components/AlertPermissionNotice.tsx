@@ -1,11 +1,14 @@
+import { ALERT_TONES } from '@liftline/domain';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { usePermission } from '@/hooks/usePermission';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useSilencedAlertTypes } from '../hooks/useSilencedAlertTypes';
 
-/** Explains alerts before the system asks for permission, and warns when it is denied. */
+/** Explains alerts before the system asks for permission, and warns when they are off or silenced. */
 export function AlertPermissionNotice() {
   const { permission, requestPermission, openSettings } = useNotificationPermission();
+  const silencedTypes = useSilencedAlertTypes();
   const receivesRequests = usePermission('acceptIncident');
 
   if (permission === 'denied') {
@@ -31,6 +34,24 @@ export function AlertPermissionNotice() {
         }
       >
         <Button isCompact label="Turn on alerts" onPress={() => void requestPermission()} />
+      </Notice>
+    );
+  }
+  if (silencedTypes.length > 0) {
+    const labels = silencedTypes.map((type) => `“${ALERT_TONES[type].label}”`);
+    return (
+      <Notice
+        tone="warning"
+        icon="notifications-off"
+        title="Some alerts are silenced"
+        message={`You won’t hear ${labels.join(' or ')} alerts. Turn their sound on under Notifications.`}
+      >
+        <Button
+          isCompact
+          variant="outline"
+          label="Open settings"
+          onPress={() => void openSettings()}
+        />
       </Notice>
     );
   }

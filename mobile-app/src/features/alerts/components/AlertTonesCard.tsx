@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { useAdapters } from '@/providers/appScope';
 import type { Tone } from '@/theme';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useSilencedAlertTypes } from '../hooks/useSilencedAlertTypes';
 import { useTestAlert } from '../hooks/useTestAlert';
 
 const ALERT_APPEARANCES: Record<AlertType, { icon: IconName; tone: Tone; soundName: string }> = {
@@ -20,7 +21,10 @@ const ALERT_APPEARANCES: Record<AlertType, { icon: IconName; tone: Tone; soundNa
 export function AlertTonesCard() {
   const { playTone } = useAdapters();
   const { permission } = useNotificationPermission();
+  const silencedTypes = useSilencedAlertTypes();
   const testAlert = useTestAlert();
+  const grantedText =
+    silencedTypes.length > 0 ? 'Notifications are partly silenced' : 'Notifications are on';
 
   return (
     <>
@@ -53,7 +57,7 @@ export function AlertTonesCard() {
             />
           }
           title="Send a test alert"
-          subtitle={permission === 'granted' ? 'Notifications are on' : 'Notifications are off'}
+          subtitle={permission === 'granted' ? grantedText : 'Notifications are off'}
           trailing={testAlert.isPending ? <Spinner /> : undefined}
           onPress={() => testAlert.mutate()}
         />

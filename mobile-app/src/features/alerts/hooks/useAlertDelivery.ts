@@ -1,6 +1,8 @@
 import type { Alert } from '@liftline/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { queryKeys } from '@/api/queryKeys';
 import { useOpenIncident } from '@/features/incidents/hooks/useOpenIncident';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useAppNavigation, type SignedInRoutes } from '@/navigation/routes';
@@ -11,6 +13,7 @@ import { useMissedAlerts } from './useMissedAlerts';
 /** Presents the alerts that arrive over the socket, and opens the one that the user taps. */
 export function useAlertDelivery(): void {
   const { notifications, playTone, crashReporter } = useAdapters();
+  const queryClient = useQueryClient();
   const navigation = useAppNavigation();
   const openIncident = useOpenIncident();
   const showToast = useToast();
@@ -35,6 +38,8 @@ export function useAlertDelivery(): void {
 
   function raiseAlert(alert: Alert) {
     presentAlert(alert).catch((error: Error) => crashReporter.recordError(error));
+    // A channel can be silenced from the notification shade, while the app stays in the foreground.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.silencedAlertTypes });
   }
 
   useMissedAlerts(raiseAlert);

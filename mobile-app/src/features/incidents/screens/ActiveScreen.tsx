@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { AlertPermissionNotice } from '@/features/alerts/components/AlertPermissionNotice';
 import { useNotificationPermission } from '@/features/alerts/hooks/useNotificationPermission';
+import { useSilencedAlertTypes } from '@/features/alerts/hooks/useSilencedAlertTypes';
 import { NewRequestBar } from '@/features/request/components/NewRequestBar';
 import { usePermission } from '@/hooks/usePermission';
 import { useSession } from '@/providers/userScope';
@@ -38,6 +39,8 @@ export function ActiveScreen() {
   const { orgId, role } = useSession();
   const canRequest = usePermission('createSceneCall');
   const { permission = 'granted' } = useNotificationPermission();
+  const silencedTypes = useSilencedAlertTypes();
+  const areAlertsAudible = permission === 'granted' && silencedTypes.length === 0;
   const [answer, setAnswer] = useState<Answer>();
   const { mutate: acknowledgeIncident } = useAcknowledgement();
   const unseenDeclines = useUnseenDeclines();
@@ -66,7 +69,7 @@ export function ActiveScreen() {
     <Screen header={<ActiveHeader />} isScrollable={false}>
       <QueryList
         query={rowsQuery}
-        header={permission === 'granted' ? undefined : <AlertPermissionNotice />}
+        header={areAlertsAudible ? undefined : <AlertPermissionNotice />}
         empty={{ icon: 'rotor', title: 'No active incidents', message: EMPTY_MESSAGES[role] }}
 
         renderItem={(row) =>
