@@ -6,14 +6,12 @@ import {
 } from '@liftline/domain';
 import { z } from 'zod';
 import { FormPickerField, FormTextField } from '@/components/composite/FormFields';
-import { SubmitButton } from '@/components/composite/SubmitButton';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Card } from '@/components/ui/Card';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/routes';
 import { listOptions } from '@/utils/labels';
+import { AdminFormLayout } from '../components/AdminFormLayout';
 import { useAircraftSave } from '../hooks/useAircraftChanges';
 import { usePositionField } from '../hooks/usePositionField';
 
@@ -45,7 +43,7 @@ function buildFormValues(aircraft: Partial<Aircraft> = {}): z.input<typeof aircr
   return { tailNumber, mode, base, position, cruiseSpeedKnots: String(cruiseSpeedKnots ?? '') };
 }
 
-export function AircraftFormScreen({ navigation, route }: ScreenProps<'AircraftForm'>) {
+export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>) {
   const { aircraft } = route.params;
   const save = useAircraftSave(aircraft?.id);
   const { form, control, submitForm, formError } = useSchemaForm({
@@ -64,21 +62,11 @@ export function AircraftFormScreen({ navigation, route }: ScreenProps<'AircraftF
     return positionPicker;
   }
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={aircraft ? `Edit ${aircraft.tailNumber}` : 'Add aircraft'}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={
-        <SubmitButton
-          label="Save"
-          isLoading={save.isPending}
-          error={formError}
-          onPress={submitForm}
-        />
-      }
+    <AdminFormLayout
+      title={aircraft ? `Edit ${aircraft.tailNumber}` : 'Add aircraft'}
+      isSaving={save.isPending}
+      saveError={formError}
+      onSave={submitForm}
     >
       <Card>
         <FormTextField
@@ -114,6 +102,6 @@ export function AircraftFormScreen({ navigation, route }: ScreenProps<'AircraftF
           keyboardType="number-pad"
         />
       </Card>
-    </Screen>
+    </AdminFormLayout>
   );
 }

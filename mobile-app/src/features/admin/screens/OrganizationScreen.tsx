@@ -1,21 +1,18 @@
 import { coordinatesSchema, organizationSettingsSchema } from '@liftline/domain';
 import { FormNameField, FormPhoneField } from '@/components/composite/FormFields';
 import { ListRow } from '@/components/composite/ListRow';
-import { SubmitButton } from '@/components/composite/SubmitButton';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '@/navigation/routes';
 import { useSession } from '@/providers/userScope';
 import { joinParts } from '@/utils/formatText';
 import { ORGANIZATION_KIND_LABELS } from '@/utils/labels';
 import { formatPhone } from '@/utils/phone';
+import { AdminFormLayout } from '../components/AdminFormLayout';
 import { useOrganizationLinks, useOrganizationUpdate } from '../hooks/useOrganization';
 import { usePositionField } from '../hooks/usePositionField';
 
@@ -60,7 +57,7 @@ function LinkedOrganizations() {
   );
 }
 
-export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) {
+export function OrganizationScreen() {
   const { name, kind, dispatchPhone, baseLat, baseLng } = useSession().organization;
   const update = useOrganizationUpdate();
   const { form, control, submitForm, formError } = useSchemaForm({
@@ -79,22 +76,12 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
     return positionPicker;
   }
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title="Organization"
-          subtitle={ORGANIZATION_KIND_LABELS[kind]}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={
-        <SubmitButton
-          label="Save"
-          isLoading={update.isPending}
-          error={formError}
-          onPress={submitForm}
-        />
-      }
+    <AdminFormLayout
+      title="Organization"
+      subtitle={ORGANIZATION_KIND_LABELS[kind]}
+      isSaving={update.isPending}
+      saveError={formError}
+      onSave={submitForm}
     >
       <Card>
         <FormNameField control={control} name="name" label="Name" isRequired returnKeyType="next" />
@@ -112,6 +99,6 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
       <AppText variant="secondary" align="center">
         To add or remove a link, ask your Liftline operator.
       </AppText>
-    </Screen>
+    </AdminFormLayout>
   );
 }

@@ -1,10 +1,7 @@
 import { coordinatesSchema, placeInputSchema } from '@liftline/domain';
 import { z } from 'zod';
 import { FormNameField, FormPickerField, FormTextField } from '@/components/composite/FormFields';
-import { SubmitButton } from '@/components/composite/SubmitButton';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -12,6 +9,7 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/routes';
 import { useConfirmation } from '@/providers/DialogHost';
 import { listOptions, PLACE_KIND_LABELS } from '@/utils/labels';
+import { AdminFormLayout } from '../components/AdminFormLayout';
 import { usePlaceRemoval, usePlaceSave } from '../hooks/usePlaces';
 import { usePositionField } from '../hooks/usePositionField';
 
@@ -20,7 +18,7 @@ const placeFormSchema = placeInputSchema
   .extend({ position: z.object(coordinatesSchema.shape, 'Set the position') })
   .transform(({ position, ...fields }) => ({ ...fields, ...position }));
 
-export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>) {
+export function PlaceFormScreen({ route }: ScreenProps<'PlaceForm'>) {
   const { kind, place } = route.params;
   const { name = '', address = '', notes = '' } = place ?? {};
   const requestConfirmation = useConfirmation();
@@ -64,21 +62,11 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
     return positionPicker;
   }
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={place ? 'Edit place' : 'Add place'}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={
-        <SubmitButton
-          label="Save"
-          isLoading={save.isPending}
-          error={formError}
-          onPress={submitForm}
-        />
-      }
+    <AdminFormLayout
+      title={place ? 'Edit place' : 'Add place'}
+      isSaving={save.isPending}
+      saveError={formError}
+      onSave={submitForm}
     >
       <Card>
         <FormNameField control={control} name="name" label="Name" isRequired />
@@ -117,6 +105,6 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
           onPress={() => void removePlace()}
         />
       )}
-    </Screen>
+    </AdminFormLayout>
   );
 }
