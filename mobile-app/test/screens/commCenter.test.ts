@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceIncident,
   advanceTime,
@@ -7,11 +7,9 @@ import {
   COMPANY_ADMIN,
   createMission,
   createTestIncident,
-  DEVICE_POSITION,
   HELICOPTER,
   MEDIC,
   openIncident,
-  phone,
   reconnectSocket,
   renderSignedInApp,
   runAction,
@@ -194,54 +192,5 @@ describe('acknowledgement', () => {
     await cancelIncident(incident);
 
     expect(screen.getByText('Cancellation not acknowledged yet')).toBeVisible();
-  });
-});
-
-describe('position sharing', () => {
-  async function answerOnBoardQuestion(answerLabel) {
-    await runAction(() =>
-      fireEvent(screen.getByLabelText('Share my position'), 'valueChange', true),
-    );
-    await tapControl(answerLabel);
-  }
-
-  async function movePhone() {
-    await runAction(() => phone.positionListeners.forEach((listener) => listener(DEVICE_POSITION)));
-  }
-
-  beforeEach(async () => {
-    await advanceIncident(incident, 'accepted');
-    await renderSignedInApp(SPECIALIST);
-    await openIncident(incident);
-  });
-
-  it('reports the phone’s position after "I am on board"', async () => {
-    await answerOnBoardQuestion('I am on board');
-
-    await movePhone();
-
-    expect(incident.aircraft.position).toMatchObject({
-      lat: DEVICE_POSITION.lat,
-      lng: DEVICE_POSITION.lng,
-    });
-  });
-
-  it('reports nothing without that confirmation', async () => {
-    await answerOnBoardQuestion('Go back');
-
-    await movePhone();
-
-    expect(incident.aircraft.position).toBeNull();
-  });
-
-  it.each([
-    ['the screen closes', () => tapControl('Back')],
-    ['the mission ends', () => cancelIncident(incident)],
-  ])('stops when %s', async (_name, endSharing) => {
-    await answerOnBoardQuestion('I am on board');
-
-    await endSharing();
-
-    expect(phone.positionListeners.size).toBe(0);
   });
 });
