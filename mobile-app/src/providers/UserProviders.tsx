@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { ActiveSession } from '@/store/sessionStore';
 import { useAppScope } from './appScope';
 import { DialogHost } from './DialogHost';
+import { SheetHost } from './SheetHost';
 import { startConnection } from './startConnection';
 import { ToastHost } from './ToastHost';
 import { openUserScope, SessionContext, UserScopeContext, type UserScope } from './userScope';
@@ -36,7 +36,7 @@ export function UserProviders({ session, children }: UserProvidersProps) {
         <QueryClientProvider client={userScope.queryClient}>
           <DialogHost>
             <ToastHost>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetHost>{children}</SheetHost>
             </ToastHost>
           </DialogHost>
         </QueryClientProvider>

@@ -14,6 +14,7 @@ import { IsInsideSheetContext } from '@/components/ui/BaseInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDiscardConfirmation } from '@/hooks/useUnsavedChangesGuard';
+import { useSheetRegistration } from '@/providers/SheetHost';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { Column, Row } from './Flex';
 
@@ -102,6 +103,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
   }
 
   useBackButton(() => void closeSheet());
+  useSheetRegistration(isScreenFocused);
 
   return (
     <BottomSheetModal
