@@ -1,4 +1,5 @@
 import {
+  addRotorAircraft,
   EN_ROUTE_CARD,
   fetchEnRouteIncident,
   sendSceneRequest,
@@ -19,16 +20,21 @@ import { EMAILS, test } from '../support/fixtures';
 import { inspectScreen } from '../support/inspectScreen';
 
 test('comm center', async ({ openPhone, server }) => {
+  await addRotorAircraft(server, 'N501SA');
   await sendSceneRequest(server, { priorTurndown: WEATHER_REASON });
   const page = await openPhone(EMAILS.specialist);
   await inspectScreen(page, 'home-specialist', 'Another operator declined for weather');
   await tapButton(page, 'Accept');
   await inspectScreen(page, 'sheet-accept', 'Accept with N135SA');
+  await page.route('**/status', (route) => route.abort());
+  await tapButton(page, 'Accept with N135SA');
+  await inspectScreen(page, 'sheet-accept-not-confirmed', 'Not confirmed');
   await tapButton(findSheet(page), 'Close');
   await tapButton(page, 'Decline');
   await inspectScreen(page, 'sheet-decline', 'Decline request');
   await tapButton(findSheet(page), 'Close');
   await tapButton(page, /CO-9 near Kremmling/);
+  await tapButton(page, 'Dismiss');
   await inspectScreen(page, 'incident-specialist-pending', 'Hazards: Not reported');
 });
 
@@ -106,6 +112,18 @@ test('safeguards', async ({ openPhone, server }) => {
   await tapButton(page, 'Cancel');
   await answerDialog(page, 'Cancel request');
   await inspectScreen(page, 'incident-not-confirmed', 'Not confirmed');
+});
+
+test('sign-out with an unconfirmed cancellation', async ({ openPhone }) => {
+  const page = await openPhone(EMAILS.dispatcher);
+  await tapButton(page, EN_ROUTE_CARD);
+  await page.route('**/status', (route) => route.abort());
+  await tapButton(page, 'Cancel');
+  await answerDialog(page, 'Cancel request');
+  await tapButton(page, 'Back');
+  await openTab(page, 'Profile');
+  await tapButton(page, 'Sign out');
+  await inspectScreen(page, 'profile-sign-out-not-confirmed', /Your cancellation for/);
 });
 
 test('longest allowed values', async ({ openPhone, server }) => {

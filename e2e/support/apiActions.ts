@@ -29,6 +29,11 @@ export async function sendSceneRequest(
   });
 }
 
+export async function addRotorAircraft(server: TestServer, tailNumber: string): Promise<void> {
+  const callApi = await server.signInUser(EMAILS.companyAdmin);
+  await callApi('POST', '/aircraft', { tailNumber, mode: 'rotor', base: 'Leadville' });
+}
+
 export async function fetchEnRouteIncident(server: TestServer): Promise<Incident> {
   const callApi = await server.signInUser(EMAILS.specialist);
   const {

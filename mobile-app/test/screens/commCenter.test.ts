@@ -4,6 +4,7 @@ import {
   advanceTime,
   AIRPLANE,
   cancelIncident,
+  clearFaults,
   COMPANY_ADMIN,
   createMission,
   createTestIncident,
@@ -90,6 +91,29 @@ describe('Accept', () => {
 
     expect(screen.getByText('Status already changed')).toBeVisible();
     expect(screen.queryByText('Accept with N911SA')).toBeNull();
+  });
+});
+
+describe('Accept, when the fleet loads after the sheet opens', () => {
+  beforeEach(async () => {
+    server.setFault('GET /aircraft', 'delay_response');
+    await renderSignedInApp(SPECIALIST);
+    await tapControl('Accept');
+    await clearFaults();
+  });
+
+  it('preselects the first aircraft', async () => {
+    await tapGuardedButton('Accept with N911SA');
+
+    expect(incident.aircraftId).toBe(HELICOPTER.id);
+  });
+
+  it('sends the typed ETA', async () => {
+    await typeText('ETA minutes', '77');
+
+    await tapGuardedButton('Accept with N911SA');
+
+    expect(incident.etaMinutes).toBe(77);
   });
 });
 

@@ -7,8 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
-import { MaxFontScaleContext } from '@/components/ui/AppText';
-import { createThemedStyles, FIXED_BAR_FONT_SCALE, SPACING } from '@/theme';
+import { createThemedStyles, SPACING } from '@/theme';
+import { BottomBar } from './BottomBar';
 
 interface ScreenProps {
   header: ReactNode;
@@ -26,12 +26,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomBar = footer ? (
-    <View
-      style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-    >
-      <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
-    </View>
+    <BottomBar onHeightChange={setFooterHeight}>{footer}</BottomBar>
   ) : null;
 
   // The open keyboard covers the bottom safe area, so both layouts subtract that inset.
@@ -72,12 +67,4 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { gap: SPACING.md, padding: SPACING.lg },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
-  },
 }));

@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -10,13 +9,13 @@ import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactN
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
-import { IsInsideSheetContext } from '@/components/ui/BaseInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDiscardConfirmation } from '@/hooks/useUnsavedChangesGuard';
 import { useSheetRegistration } from '@/providers/SheetHost';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { Column, Row } from './Flex';
+import { SheetBody } from './SheetBody';
 
 interface SheetProps {
   title: string;
@@ -25,6 +24,8 @@ interface SheetProps {
   onClose: () => void;
   /** While true, a swipe or a tap outside does not close the sheet, and closing asks first. */
   hasUnsavedInput?: boolean;
+  /** The main action, in a bar that stays above the safe area and the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -61,7 +62,14 @@ function ModalContainer({ children }: PropsWithChildren) {
 }
 
 /** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  hasUnsavedInput = false,
+  footer,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
@@ -123,12 +131,8 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
+      <View role="dialog" aria-label={title} style={styles.dialog}>
+        <SheetBody footer={footer}>
           <Row align="flex-start">
             <Column grow gap="none">
               <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
@@ -149,9 +153,9 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput = false, child
               />
             </View>
           </Row>
-          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-        </View>
-      </BottomSheetScrollView>
+          {children}
+        </SheetBody>
+      </View>
     </BottomSheetModal>
   );
 }
@@ -172,6 +176,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.inputBorder,
   },
-  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  dialog: { flexGrow: 1, flexShrink: 1 },
   closeButton: { margin: -SPACING.sm },
 }));

@@ -50,6 +50,23 @@ export function AircraftSheet({ aircraft, onClose }: AircraftSheetProps) {
         aircraft.cruiseSpeedKnots !== null && `${aircraft.cruiseSpeedKnots} knots`,
       )}
       onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={removal.error} onRetry={() => removal.mutate(id)} />
+          {serviceChange.isError && (
+            <ErrorNotice
+              error={serviceChange.error}
+              onRetry={() => serviceChange.mutate(serviceChange.variables)}
+            />
+          )}
+          <Button
+            variant={inService ? 'dangerOutline' : 'primary'}
+            label={inService ? 'Take out of service' : 'Return to service'}
+            isLoading={serviceChange.isPending}
+            onPress={() => serviceChange.mutate(!inService)}
+          />
+        </>
+      }
     >
       <Column gap="xs">
         {incidentId && (
@@ -79,19 +96,6 @@ export function AircraftSheet({ aircraft, onClose }: AircraftSheetProps) {
           />
         )}
       </Column>
-      <ErrorNotice error={removal.error} onRetry={() => removal.mutate(id)} />
-      {serviceChange.isError && (
-        <ErrorNotice
-          error={serviceChange.error}
-          onRetry={() => serviceChange.mutate(serviceChange.variables)}
-        />
-      )}
-      <Button
-        variant={inService ? 'dangerOutline' : 'primary'}
-        label={inService ? 'Take out of service' : 'Return to service'}
-        isLoading={serviceChange.isPending}
-        onPress={() => serviceChange.mutate(!inService)}
-      />
     </Sheet>
   );
 }

@@ -43,6 +43,7 @@ export function ColumnSheet({ headers, columns, onChoose, onClose }: ColumnSheet
       title="Choose columns"
       subtitle="Pick the column of your file that holds each value."
       onClose={onClose}
+      footer={<Button label="Preview" onPress={() => void handleSubmit(onChoose)()} />}
     >
       <FormPickerField
         control={control}
@@ -71,7 +72,6 @@ export function ColumnSheet({ headers, columns, onChoose, onClose }: ColumnSheet
         label="Address"
         options={[{ value: '', label: 'No address' }, ...options]}
       />
-      <Button label="Preview" onPress={() => void handleSubmit(onChoose)()} />
     </Sheet>
   );
 }

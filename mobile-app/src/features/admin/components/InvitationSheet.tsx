@@ -31,6 +31,14 @@ export function InvitationSheet({ onInvited, onClose }: InvitationSheetProps) {
       subtitle="They get an email with a code that works for 7 days."
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
+      footer={
+        <SubmitButton
+          error={formError}
+          label="Send invitation"
+          isLoading={invitation.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <FormNameField control={control} name="name" label="Name" isRequired returnKeyType="next" />
       <FormEmailField control={control} name="email" label="Email" isRequired autoComplete="off" />
@@ -40,12 +48,6 @@ export function InvitationSheet({ onInvited, onClose }: InvitationSheetProps) {
         label="Role"
         isRequired
         options={listOptions(ROLE_LABELS, roles)}
-      />
-      <SubmitButton
-        error={formError}
-        label="Send invitation"
-        isLoading={invitation.isPending}
-        onPress={submitForm}
       />
     </Sheet>
   );

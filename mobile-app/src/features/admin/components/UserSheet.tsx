@@ -59,6 +59,13 @@ export function UserSheet({ user, onClose }: UserSheetProps) {
       subtitle={user.email}
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={formError} onRetry={submitForm} />
+          <ErrorNotice error={accessUpdate.error} onRetry={toggleAccess} />
+          <Button label="Save" isLoading={profileUpdate.isPending} onPress={submitForm} />
+        </>
+      }
     >
       {hasMailFailed ? (
         <Notice
@@ -77,8 +84,6 @@ export function UserSheet({ user, onClose }: UserSheetProps) {
         isRequired
         options={listOptions(ROLE_LABELS, roles)}
       />
-      <ErrorNotice error={formError} onRetry={submitForm} />
-      <ErrorNotice error={accessUpdate.error} onRetry={toggleAccess} />
       <Row wrap>
         {user.active ? (
           <Button
@@ -110,7 +115,6 @@ export function UserSheet({ user, onClose }: UserSheetProps) {
           />
         )}
       </Row>
-      <Button label="Save" isLoading={profileUpdate.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

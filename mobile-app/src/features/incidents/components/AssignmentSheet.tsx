@@ -11,10 +11,12 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Sheet } from '@/components/layout/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { joinParts } from '@/utils/formatText';
+import { useAssignmentForm } from '../hooks/useAssignmentForm';
 import { useFleet } from '../hooks/useFleet';
 import { useNearbyIncident } from '../hooks/useNearbyIncident';
 import { formatIncidentLocation, formatPatientSummary } from '../incidentText';
-import { AssignmentForm } from './AssignmentForm';
+import { AircraftChoice } from './AircraftChoice';
+import { AssignmentFooter } from './AssignmentFooter';
 import { TurndownNotices } from './TurndownNotices';
 
 interface AssignmentSheetProps {
@@ -25,15 +27,19 @@ interface AssignmentSheetProps {
 export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
   const fleetQuery = useFleet();
   const nearbyIncident = useNearbyIncident(incident, incident.id);
-  const offers = fleetQuery.data && listAircraftOffers(fleetQuery.data, incident);
+  const offers = listAircraftOffers(fleetQuery.data ?? [], incident);
+  const hasOffers = offers.length > 0;
+  const form = useAssignmentForm(incident, offers, onClose);
+  const verb = incident.status === 'requested' ? 'Accept' : 'Update';
   const vehicleName =
     `${MODE_LABELS[incident.mode]} ${getVehicleLabel(incident.mode)}`.toLowerCase();
 
   return (
     <Sheet
-      title={`${incident.status === 'requested' ? 'Accept' : 'Update'} ${incident.number}`}
+      title={`${verb} ${incident.number}`}
       subtitle={joinParts(formatTypeAndMode(incident), formatIncidentLocation(incident))}
       onClose={onClose}
+      footer={hasOffers && <AssignmentFooter incident={incident} verb={verb} form={form} />}
     >
       <AppText variant="bodyStrong" numberOfLines={3}>
         {formatPatientSummary(incident.scene)}
@@ -45,16 +51,21 @@ export function AssignmentSheet({ incident, onClose }: AssignmentSheetProps) {
           message={`${nearbyIncident.number} (${getIncidentStateLabel(nearbyIncident)}) is at this location. Check that this is another patient.`}
         />
       )}
-      {!offers && <QueryFallback query={fleetQuery} />}
-      {offers?.length === 0 && (
+      {!fleetQuery.data && <QueryFallback query={fleetQuery} />}
+      {fleetQuery.data && !hasOffers && (
         <Notice
           tone="warning"
           title={`No ${vehicleName} available`}
           message="Return one to service, or decline so that the requester can ask another operator."
         />
       )}
-      {offers && offers.length > 0 && (
-        <AssignmentForm incident={incident} offers={offers} onAssigned={onClose} />
+      {hasOffers && (
+        <AircraftChoice
+          mode={incident.mode}
+          offers={offers}
+          selectedOffer={form.selectedOffer}
+          onSelect={form.selectOffer}
+        />
       )}
     </Sheet>
   );

@@ -42,6 +42,14 @@ function PositionSheet({ aircraft, onClose }: PositionToolsProps & { onClose: ()
       title={`Position of ${aircraft.tailNumber}`}
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
+      footer={
+        <SubmitButton
+          error={formError}
+          label="Send position"
+          isLoading={report.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <FormTextField
         control={control}
@@ -52,12 +60,6 @@ function PositionSheet({ aircraft, onClose }: PositionToolsProps & { onClose: ()
         autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        error={formError}
-        label="Send position"
-        isLoading={report.isPending}
-        onPress={submitForm}
       />
     </Sheet>
   );

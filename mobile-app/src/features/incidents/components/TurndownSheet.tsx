@@ -49,6 +49,17 @@ export function TurndownSheet({ incident, onClose }: TurndownSheetProps) {
       subtitle="The requester and the next operator see your reason."
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
+      footer={
+        <>
+          <ActionFailure incident={incident} error={formError} onRetry={submitForm} />
+          <Button
+            variant="danger"
+            label={actionLabel}
+            isLoading={turndown.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
     >
       <FormPickerField
         control={control}
@@ -58,13 +69,6 @@ export function TurndownSheet({ incident, onClose }: TurndownSheetProps) {
         options={listOptions(CATEGORY_LABELS)}
       />
       <FormTextField control={control} name="reason" label="Reason" isRequired multiline />
-      <ActionFailure incident={incident} error={formError} onRetry={submitForm} />
-      <Button
-        variant="danger"
-        label={actionLabel}
-        isLoading={turndown.isPending}
-        onPress={submitForm}
-      />
     </Sheet>
   );
 }

@@ -19,6 +19,14 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       subtitle="This signs you out on your other phones."
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
+      footer={
+        <SubmitButton
+          error={formError}
+          label="Save password"
+          isLoading={passwordChange.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <FormPasswordField
         control={control}
@@ -34,12 +42,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
         autoComplete="new-password"
         onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        error={formError}
-        label="Save password"
-        isLoading={passwordChange.isPending}
-        onPress={submitForm}
       />
     </Sheet>
   );
