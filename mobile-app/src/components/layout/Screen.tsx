@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { getHeightBelowCaret } from '@/components/ui/FieldFrame';
 import { createThemedStyles, SPACING } from '@/theme';
 import { BottomBar } from './BottomBar';
 
@@ -23,6 +24,7 @@ interface ScreenProps {
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomBar = footer ? (
@@ -49,7 +51,8 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       {header}
       <ConnectionBanner />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxxl}
+        // The library measures this offset from the keyboard to the caret, not to the field's edge.
+        bottomOffset={footerHeight + SPACING.sm + getHeightBelowCaret(fontScale)}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={[

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
+import { createThemedStyles, RADII, SIZES, SPACING, TEXT_STYLES } from '@/theme';
 import { AppText } from './AppText';
 
 export interface FieldProps {
@@ -11,6 +11,14 @@ export interface FieldProps {
   isRequired?: boolean;
   hint?: string;
   error?: string;
+}
+
+const FRAME_GAP = 6;
+const CARET_TO_BOX_BOTTOM = 16;
+
+/** Returns the distance from the bottom of a field's caret to that of a one-line error or hint. */
+export function getHeightBelowCaret(fontScale: number): number {
+  return CARET_TO_BOX_BOTTOM + FRAME_GAP + TEXT_STYLES.secondary.lineHeight * fontScale;
 }
 
 export function FieldLabel({ label, isRequired }: Pick<FieldProps, 'label' | 'isRequired'>) {
@@ -52,7 +60,7 @@ export function FieldFrame({
 }
 
 export const useFieldStyles = createThemedStyles((colors) => ({
-  frame: { gap: 6 },
+  frame: { gap: FRAME_GAP },
   box: {
     minHeight: SIZES.input,
     flexDirection: 'row',
