@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addRotorAircraft, sendSceneRequest, WEATHER_REASON } from '../support/apiActions';
 import { findButton, findField, findSheet, tapButton } from '../support/appActions';
 import { EMAILS, test } from '../support/fixtures';
@@ -6,7 +6,7 @@ import { EMAILS, test } from '../support/fixtures';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 test.describe('a sheet that is taller than the screen', () => {
-  let page;
+  let page: Page;
 
   test.beforeEach(async ({ openPhone, server }) => {
     await addRotorAircraft(server, 'N501SA');

@@ -13,7 +13,6 @@ import {
   openIncident,
   reconnectSocket,
   renderSignedInApp,
-  runAction,
   SECOND_MS,
   server,
   SPECIALIST,
