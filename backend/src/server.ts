@@ -1,4 +1,4 @@
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { once } from 'es-toolkit';
 import { createApp } from './app';
 import { createLogger } from './config/logger';
@@ -10,6 +10,7 @@ import type { Mailer } from './gateways/mailer';
 import type { PushGateway, PushGatewayDependencies } from './gateways/pushGateway';
 import { startJobs } from './jobs/startJobs';
 import { trackBackgroundWork } from './lifecycle/backgroundWork';
+import { createHttpServer } from './lifecycle/createHttpServer';
 import { listenOnPort, trackHttpConnections } from './lifecycle/httpConnections';
 import { startRealtime } from './realtime/startRealtime';
 import type { ServiceContext } from './services/context';
@@ -44,7 +45,7 @@ export async function startApiServer({
     pushGateway: trackGateway(createPushGateway({ database, settings })),
   };
 
-  const httpServer = createServer(createApp(context));
+  const httpServer = createHttpServer(createApp(context));
   const stopHttpServer = trackHttpConnections(httpServer);
   const realtime = await startRealtime(httpServer, context, databaseSockets);
   const stopJobs = startJobs(context);
