@@ -1,7 +1,6 @@
 import { selectCommittedIncident } from '../repositories/incidents/incidentDetails';
-import { selectMessagesByIds } from '../repositories/messages';
+import { selectMessage } from '../repositories/messages';
 import type { Notification } from '../repositories/notifications';
-import { getOnlyRow } from '../repositories/rows';
 import type { ServiceContext } from '../services/context';
 import { announceSessionChange, getRoomSockets, recheckSessions } from './socketSessions';
 import { getIncidentRoom, getOrganizationRoom, getUserRoom } from './rooms';
@@ -15,7 +14,7 @@ export async function relayNotification(
 ): Promise<void> {
   switch (notification.kind) {
     case 'message': {
-      const message = getOnlyRow(await selectMessagesByIds(database, [notification.messageId]));
+      const message = await selectMessage(database, notification.messageId);
       io.to(notification.orgIds.map(getOrganizationRoom)).emit('message:new', message);
       break;
     }

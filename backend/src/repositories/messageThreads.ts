@@ -1,80 +1,80 @@
 import type { Message, Page, PageQuery, ThreadSummary } from '@liftline/domain';
+import { without } from 'es-toolkit';
 import type { Knex } from 'knex';
-import { selectMessagesByIds } from './messages';
-import { selectPage } from './pagination';
-import { getOnlyRow } from './rows';
+import { buildThreadFilter, MESSAGE_COLUMNS } from './messages';
+import { selectPage, type SortOrder } from './pagination';
 import type { Actor } from './sessions';
 
-interface ThreadRow extends Omit<ThreadSummary, 'lastMessage'> {
-  lastMessageId: string;
-  lastSentAt: string;
+/** A thread joined with its last message. `id` is the thread's. */
+interface ThreadRow extends Message, Omit<ThreadSummary, 'lastMessage'> {
+  messageId: string;
 }
 
-const INCIDENT_NUMBER =
-  '(select number from incidents where id = message_threads.incident_id) as incident_number';
+const LATEST_FIRST: SortOrder<ThreadRow> = {
+  sortExpression: 'last_sent_at',
+  sortType: 'timestamp',
+  idColumn: 'thread_id',
+  direction: 'desc',
+  getSortValue: (row) => row.sentAt,
+};
 
 const UNREAD_COUNT = `(
-  select count(*) from messages
-  where messages.incident_id = message_threads.incident_id
-    and thread_key = (select thread_key from messages where id = message_threads.last_message_id)
+  select count(*) from messages as unread
+  where incident_id = messages.incident_id
+    and thread_key = messages.thread_key
     and sender_id <> :userId
     and sequence > coalesce((
       select sequence from read_positions
-      where user_id = :userId
-        and incident_id = message_threads.incident_id
-        and thread = message_threads.thread
+      where user_id = :userId and incident_id = messages.incident_id and thread = messages.thread
     ), 0)
 ) as unread_count`;
 
 export async function upsertThreads(
   database: Knex,
   readerOrgIds: string[],
+  incidentNumber: string,
   lastMessage: Message,
 ): Promise<void> {
-  const { incidentId, thread, id: lastMessageId, sentAt: lastSentAt } = lastMessage;
+  const rows = readerOrgIds.map((orgId) => ({
+    ...buildThreadFilter(orgId, lastMessage),
+    orgId,
+    incidentNumber,
+    thread: lastMessage.thread,
+    lastSequence: lastMessage.sequence,
+    lastSentAt: lastMessage.sentAt,
+  }));
   await database('messageThreads')
-    .insert(readerOrgIds.map((orgId) => ({ orgId, incidentId, thread, lastMessageId, lastSentAt })))
+    .insert(rows)
     .onConflict(['incidentId', 'thread', 'orgId'])
-    .merge(['lastMessageId', 'lastSentAt']);
+    .merge(['lastSequence', 'lastSentAt']);
 }
 
-/** Latest message first. */
 export async function selectThreads(
   database: Knex,
   { orgId, userId }: Actor,
   pageQuery: PageQuery,
 ): Promise<Page<ThreadSummary>> {
-  const query = database('messageThreads')
+  const threads = database('messageThreads')
     .where({ orgId })
-    .select(
-      'id',
-      'incidentId',
-      'thread',
-      'lastMessageId',
-      'lastSentAt',
-      database.raw(INCIDENT_NUMBER),
-      database.raw(UNREAD_COUNT, { userId }),
-    );
-  const { items, nextCursor } = await selectPage<ThreadRow>(
-    query,
-    {
-      sortExpression: 'last_sent_at',
-      sortType: 'timestamp',
-      idColumn: 'id',
-      direction: 'desc',
-      getSortValue: (row) => row.lastSentAt,
-    },
-    pageQuery,
-  );
+    .select('id as threadId', 'incidentNumber', 'lastSentAt')
+    .select('incidentId', 'threadKey', 'lastSequence as sequence')
+    .as('threads');
+  const query = database('messages')
+    .join(threads, (join) => join.using(['incidentId', 'threadKey', 'sequence']))
+    .select('threadId as id', 'incidentNumber', database.raw(UNREAD_COUNT, { userId }))
+    .select('id as messageId', ...without(MESSAGE_COLUMNS, 'id'));
 
-  const lastMessages = await selectMessagesByIds(
-    database,
-    items.map((row) => row.lastMessageId),
-  );
+  const { items, nextCursor } = await selectPage(query, LATEST_FIRST, pageQuery, {
+    isPrepared: true,
+  });
   return {
-    items: items.map(({ lastMessageId, lastSentAt, ...summary }) => ({
-      ...summary,
-      lastMessage: getOnlyRow(lastMessages.filter((message) => message.id === lastMessageId)),
+    items: items.map(({ id, incidentNumber, unreadCount, messageId, ...message }) => ({
+      id,
+      incidentId: message.incidentId,
+      thread: message.thread,
+      incidentNumber,
+      unreadCount,
+      lastMessage: { id: messageId, ...message },
     })),
     nextCursor,
   };

@@ -10,7 +10,7 @@ import { selectPage } from './pagination';
 import { getOnlyRow } from './rows';
 import type { Actor } from './sessions';
 
-const MESSAGE_COLUMNS = [
+export const MESSAGE_COLUMNS = [
   'id',
   'incidentId',
   'thread',
@@ -25,7 +25,7 @@ const MESSAGE_COLUMNS = [
 ];
 
 /** The team thread's key is the reader's own `orgId`, so no query reaches the other team's. */
-function buildThreadFilter(orgId: string, { incidentId, thread }: ThreadReference) {
+export function buildThreadFilter(orgId: string, { incidentId, thread }: ThreadReference) {
   return { incidentId, threadKey: thread === 'team' ? orgId : 'transport' };
 }
 
@@ -82,8 +82,8 @@ export async function findThreadMessage(
   return message;
 }
 
-export function selectMessagesByIds(database: Knex, messageIds: string[]): Promise<Message[]> {
-  return buildMessageQuery(database).whereIn('id', messageIds);
+export async function selectMessage(database: Knex, messageId: string): Promise<Message> {
+  return getOnlyRow(await buildMessageQuery(database).where({ id: messageId }));
 }
 
 /** Newest first. */

@@ -1,6 +1,7 @@
 import { idSchema, notesSchema, type Page, type PageQuery } from '@liftline/domain';
 import type { Knex } from 'knex';
 import { z } from 'zod';
+import { prepareQuery } from '../db/preparedStatements';
 import { createValidationError } from '../errors';
 
 /** A total order for keyset pagination: by `sortExpression`, then by `idColumn`. */
@@ -34,10 +35,12 @@ function decodeCursor(cursor: string, sortType: keyof typeof SORT_VALUE_SCHEMAS)
   return result.data;
 }
 
+/** `prepareQuery` states which queries can set `isPrepared`. */
 export async function selectPage<Row extends { id: string }>(
   query: Knex.QueryBuilder,
   order: SortOrder<Row>,
   { cursor, limit }: PageQuery,
+  { isPrepared } = { isPrepared: false },
 ): Promise<Page<Row>> {
   const { sortExpression, idColumn, direction } = order;
   const sortKeys = idColumn ? [sortExpression, idColumn] : [sortExpression];
@@ -48,9 +51,8 @@ export async function selectPage<Row extends { id: string }>(
       decodeCursor(cursor, order.sortType).slice(0, sortKeys.length),
     );
   }
-  const rows = (await query
-    .orderByRaw(sortKeys.map((sortKey) => `${sortKey} ${direction}`).join())
-    .limit(limit + 1)) as Row[];
+  query.orderByRaw(sortKeys.map((sortKey) => `${sortKey} ${direction}`).join()).limit(limit + 1);
+  const rows = (await (isPrepared ? prepareQuery(query) : query)) as Row[];
 
   const items = rows.slice(0, limit);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;

@@ -77,6 +77,35 @@ describe('reading', () => {
     expect(secondPage.body).toMatchObject({ items: [{ body: 'first' }], nextCursor: null });
   });
 
+  it('lists a thread with exactly its last message', async () => {
+    await postMessage(dispatcher, incident);
+    const lastMessage = (await postMessage(dispatcher, incident, { body: 'Wind 270' })).body;
+
+    expect(await listThreads(specialist)).toEqual([
+      {
+        id: expect.any(String),
+        incidentId: incident.id,
+        incidentNumber: incident.number,
+        thread: 'transport',
+        lastMessage,
+        unreadCount: 2,
+      },
+    ]);
+  });
+
+  it('pages threads from the latest message to the earliest', async () => {
+    await postMessage(dispatcher, incident);
+    await postMessage(dispatcher, incident, { thread: 'team' });
+    await postMessage(dispatcher, incident);
+    const firstPage = await createClient(dispatcher).get('/message-threads').query({ limit: 1 });
+
+    const secondPage = await createClient(dispatcher)
+      .get('/message-threads')
+      .query({ limit: 1, cursor: firstPage.body.nextCursor });
+
+    expect(secondPage.body).toMatchObject({ items: [{ thread: 'team' }], nextCursor: null });
+  });
+
   it("counts only other users' messages as unread", async () => {
     await postMessage(dispatcher, incident);
     await postMessage(specialist, incident, { body: 'Copy' });

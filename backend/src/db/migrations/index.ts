@@ -3,6 +3,7 @@ import { CREATE_FLEET_AND_PLACES } from './002_fleet_and_places';
 import { CREATE_INCIDENTS } from './003_incidents';
 import { CREATE_ADDRESSES } from './004_addresses';
 import { CREATE_MESSAGES } from './005_messages';
+import { SUMMARIZE_THREADS } from './006_thread_summaries';
 
 export interface Migration {
   name: string;
@@ -16,4 +17,5 @@ export const MIGRATIONS: Migration[] = [
   { name: '003_incidents', sql: CREATE_INCIDENTS },
   { name: '004_addresses', sql: CREATE_ADDRESSES },
   { name: '005_messages', sql: CREATE_MESSAGES },
+  { name: '006_thread_summaries', sql: SUMMARIZE_THREADS },
 ];

@@ -37,7 +37,7 @@ async function storeMessage(
   const orgIds =
     input.thread === 'team' ? [actor.orgId] : [incident.requestingOrgId, incident.transportOrgId];
   const message = await insertMessage(transaction, actor, input);
-  await upsertThreads(transaction, orgIds, message);
+  await upsertThreads(transaction, orgIds, incident.number, message);
   await publishNotification(transaction, { kind: 'message', messageId: message.id, orgIds });
 
   const payload = { ...buildAlertPayload('message', incident), thread: input.thread };
