@@ -14,14 +14,17 @@ import { abortIncident } from '../services/incidents/abortIncident';
 import { acknowledgeIncident } from '../services/incidents/acknowledgeIncident';
 import { changeIncidentStatus } from '../services/incidents/changeIncidentStatus';
 import { createIncident } from '../services/incidents/createIncident';
-import { listIncidents, readIncident } from '../services/incidents/readIncidents';
+import { listIncidentsAsJson, readIncident } from '../services/incidents/readIncidents';
 import { reassignIncident } from '../services/incidents/reassignIncident';
 import { updateIncidentDetails } from '../services/incidents/updateIncidentDetails';
 import { parseRecordId } from './parseRecordId';
 
 export async function getIncidents(request: Request, response: Response) {
   const filter = incidentListQuerySchema.parse(request.query);
-  response.json(await listIncidents(getUserContext(request), filter));
+  const { items, nextCursor } = await listIncidentsAsJson(getUserContext(request), filter);
+  response
+    .type('json')
+    .send(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }
 
 export async function getIncident(request: Request, response: Response) {

@@ -1,6 +1,6 @@
 import type { Principal } from '@liftline/domain';
 import type { Knex } from 'knex';
-import { prepareQuery } from '../db/preparedStatements';
+import { runPreparedSql } from '../db/preparedStatements';
 import { getOnlyRow } from './rows';
 
 /** The signed-in user of a call or a socket, as currently stored. */
@@ -15,25 +15,16 @@ export interface Actor extends Principal {
 
 export const SESSION_LIFETIME_DAYS = 30;
 
+const SELECT_ACTORS = `
+  select sessions.id as "sessionId", user_id as "userId", users.name as "userName", role, active,
+    org_id as "orgId", organizations.name as "orgName", kind as "orgKind"
+  from sessions
+  join users on users.id = user_id
+  join organizations on organizations.id = org_id
+  where expires_at > now()`;
+
 function buildExpiry(database: Knex) {
   return database.raw('now() + make_interval(days => ?)', [SESSION_LIFETIME_DAYS]);
-}
-
-function buildActorQuery(database: Knex) {
-  return database('sessions')
-    .join('users', 'users.id', 'sessions.userId')
-    .join('organizations', 'organizations.id', 'users.orgId')
-    .whereRaw('expires_at > now()')
-    .select<Actor[]>(
-      'sessions.id as sessionId',
-      'userId',
-      'users.name as userName',
-      'role',
-      'active',
-      'orgId',
-      'organizations.name as orgName',
-      'organizations.kind as orgKind',
-    );
 }
 
 export async function insertSession(database: Knex, userId: string): Promise<string> {
@@ -44,19 +35,14 @@ export async function insertSession(database: Knex, userId: string): Promise<str
 }
 
 export async function findActor(database: Knex, sessionId: string): Promise<Actor | undefined> {
-  const [actor] = await prepareQuery(
-    buildActorQuery(database).where('sessions.id', sessionId),
-    'findActor',
-  );
+  const sql = `${SELECT_ACTORS} and sessions.id = ?`;
+  const [actor] = await runPreparedSql<Actor>(database, sql, [sessionId]);
   return actor;
 }
 
 /** An expired or revoked session has no row in the result. */
 export function selectActors(database: Knex, sessionIds: string[]): Promise<Actor[]> {
-  return prepareQuery(
-    buildActorQuery(database).whereRaw('sessions.id = any(?)', [sessionIds]),
-    'selectActors',
-  );
+  return runPreparedSql<Actor>(database, `${SELECT_ACTORS} and sessions.id = any(?)`, [sessionIds]);
 }
 
 export async function extendSession(database: Knex, sessionId: string): Promise<void> {

@@ -1,7 +1,6 @@
 import {
   isFinalStatus,
   RECENT_INCIDENT_DAYS,
-  type Incident,
   type IncidentListQuery,
   type Page,
 } from '@liftline/domain';
@@ -12,12 +11,12 @@ import { INCIDENT_JSON } from './incidentJson';
 
 const CLOSED_OR_CREATED_AT = 'coalesce(closed_at, created_at)';
 
-const LATEST_FIRST: SortOrder<{ id: string; incident: Incident }> = {
+const LATEST_FIRST: SortOrder<{ id: string; listedAt: string; incidentJson: string }> = {
   sortExpression: 'listed_at',
   sortType: 'timestamp',
   idColumn: 'match_id',
   direction: 'desc',
-  getSortValue: ({ incident }) => incident.closedAt ?? incident.createdAt,
+  getSortValue: (row) => row.listedAt,
 };
 
 /** Selects only indexed columns, so that a search by number reads no row that it rejects. */
@@ -59,15 +58,16 @@ function buildMatchQuery(database: Knex, actor: Actor, filter: IncidentListQuery
   return query;
 }
 
-export async function selectIncidents(
+/** Each item is an incident's JSON text. Parsing a whole page would delay the status events. */
+export async function selectIncidentsAsJson(
   database: Knex,
   actor: Actor,
   filter: IncidentListQuery,
-): Promise<Page<Incident>> {
+): Promise<Page<string>> {
   const matches = buildMatchQuery(database, actor, filter).as('matches');
   const query = database('incidents')
     .join(matches, 'matchId', 'id')
-    .select('id', database.raw(`${INCIDENT_JSON} as incident`));
-  const { items, nextCursor } = await selectPage(query, LATEST_FIRST, filter);
-  return { items: items.map((row) => row.incident), nextCursor };
+    .select('id', 'listedAt', database.raw(`${INCIDENT_JSON}::text as incident_json`));
+  const { items, nextCursor } = await selectPage(query, LATEST_FIRST, filter, { isPrepared: true });
+  return { items: items.map((row) => row.incidentJson), nextCursor };
 }

@@ -1,7 +1,7 @@
 import type { Incident, IncidentListQuery, Page } from '@liftline/domain';
 import { createNotFoundError } from '../../errors';
 import { findIncident } from '../../repositories/incidents/incidentDetails';
-import { selectIncidents } from '../../repositories/incidents/incidentLists';
+import { selectIncidentsAsJson } from '../../repositories/incidents/incidentLists';
 import type { UserContext } from '../context';
 
 type IncidentParties = Pick<Incident, 'requestingOrgId' | 'transportOrgId'>;
@@ -25,9 +25,9 @@ export async function readIncident(
   return requireReadableIncident(actor.orgId, incidentId, await findIncident(database, incidentId));
 }
 
-export function listIncidents(
+export function listIncidentsAsJson(
   { database, actor }: UserContext,
   filter: IncidentListQuery,
-): Promise<Page<Incident>> {
-  return selectIncidents(database, actor, filter);
+): Promise<Page<string>> {
+  return selectIncidentsAsJson(database, actor, filter);
 }
