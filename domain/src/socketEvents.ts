@@ -2,6 +2,7 @@ import type { Alert } from './alerts';
 import type { AircraftPosition } from './schemas/aircraft';
 import type { Incident } from './schemas/incident';
 import type { Message } from './schemas/message';
+import type { OrganizationKind } from './schemas/organization';
 
 export const INCIDENT_EVENT_NAMES = [
   'incident:created',
@@ -35,7 +36,23 @@ type RoomRequest = (
   acknowledge?: (result: { ok: boolean }) => void,
 ) => void;
 
+/** In ascending order. */
+export const REFETCH_PRIORITIES = ['low', 'normal', 'high'] as const;
+export type RefetchPriority = (typeof REFETCH_PRIORITIES)[number];
+
+/** Comm centers and teams with an incident go first, and active incidents before other data. */
+export function getRefetchPriorities(orgKind: OrganizationKind, hasActiveIncidents: boolean) {
+  return orgKind === 'transport_company' || hasActiveIncidents
+    ? ({ urgentData: 'high', otherData: 'normal' } as const)
+    : ({ urgentData: 'normal', otherData: 'low' } as const);
+}
+
 export interface ClientToServerEvents {
   'incident:join': RoomRequest;
   'incident:leave': RoomRequest;
+  /** Acknowledged when the server has capacity for the client's refetch. */
+  'sync:permit': (
+    payload: { priority: RefetchPriority },
+    acknowledge: (result: { ok: boolean }) => void,
+  ) => void;
 }

@@ -46,7 +46,8 @@ export function createConnectionPool(
   });
 }
 
-export function hasPendingQueries(database: Knex): boolean {
-  const { pool } = database.client as { pool: KnexPool };
-  return pool.numUsed() + pool.numPendingAcquires() > 0;
+/** Counts a transaction as one query. A destroyed `database` has no pool. */
+export function countPendingQueries(database: Knex): number {
+  const { pool } = database.client as { pool?: KnexPool };
+  return pool ? pool.numUsed() + pool.numPendingAcquires() : 0;
 }

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Knex } from 'knex';
-import { hasPendingQueries } from '../db/connection';
+import { countPendingQueries } from '../db/connection';
 import { ALERT_BATCH_WINDOW_MS } from '../repositories/alertRecipients';
 
 // An alert waits for its batch before its first query.
@@ -43,7 +43,7 @@ export function trackBackgroundWork(database: Knex) {
   async function waitUntilIdle(): Promise<void> {
     do {
       await setTimeout(POLL_INTERVAL_MS);
-    } while (hasPendingSends() || hasPendingQueries(database));
+    } while (hasPendingSends() || countPendingQueries(database) > 0);
   }
 
   return { trackGateway, waitUntilIdle };

@@ -2,8 +2,8 @@ import { selectCommittedIncident } from '../repositories/incidents/incidentDetai
 import { selectMessage } from '../repositories/messages';
 import type { Notification } from '../repositories/notifications';
 import type { ServiceContext } from '../services/context';
-import { announceSessionChange, getRoomSockets, recheckSessions } from './socketSessions';
-import { getIncidentRoom, getOrganizationRoom, getUserRoom } from './rooms';
+import { getRecipientRooms } from './recipientRooms';
+import { getRoomSockets, recheckSessions } from './socketSessions';
 import type { SocketServer } from './socketTypes';
 
 /** Emits the socket event for a database notification to this process's sockets. */
@@ -12,38 +12,37 @@ export async function relayNotification(
   io: SocketServer,
   notification: Notification,
 ): Promise<void> {
+  const rooms = getRecipientRooms(notification);
+  if (!rooms.some((room) => io.sockets.adapter.rooms.has(room))) {
+    return;
+  }
+
+  const recipients = io.to(rooms);
   switch (notification.kind) {
-    case 'message': {
-      const message = await selectMessage(database, notification.messageId);
-      io.to(notification.orgIds.map(getOrganizationRoom)).emit('message:new', message);
+    case 'message':
+      recipients.emit('message:new', await selectMessage(database, notification.messageId));
       break;
-    }
-    case 'position': {
-      const { position } = notification;
-      io.to(getIncidentRoom(position.incidentId)).emit('aircraft:position', position);
+    case 'position':
+      recipients.emit('aircraft:position', notification.position);
       break;
-    }
     case 'fleet':
-      io.to(getOrganizationRoom(notification.orgId)).emit('fleet:changed');
+      recipients.emit('fleet:changed');
       break;
     case 'incident': {
-      const { incidentId, version } = notification;
-      const incident = await selectCommittedIncident(database, incidentId, version);
-      const rooms = [incident.requestingOrgId, incident.transportOrgId].map(getOrganizationRoom);
-      io.to(rooms).emit(notification.eventName, incident);
+      const { eventName, incidentId, version } = notification;
+      recipients.emit(eventName, await selectCommittedIncident(database, incidentId, version));
       break;
     }
     case 'sessionsRevoked':
-      await recheckSessions(database, getRoomSockets(io, getUserRoom(notification.userId)));
+      await recheckSessions(database, getRoomSockets(io, rooms));
       break;
     case 'userChanged':
-      await announceSessionChange(database, io, getUserRoom(notification.userId));
-      break;
     case 'organizationChanged':
-      await announceSessionChange(database, io, getOrganizationRoom(notification.orgId));
+      await recheckSessions(database, getRoomSockets(io, rooms));
+      recipients.emit('session:changed');
       break;
     case 'alert':
-      io.to(notification.userIds.map(getUserRoom)).emit('alert:new', notification.alert);
+      recipients.emit('alert:new', notification.alert);
       break;
   }
 }

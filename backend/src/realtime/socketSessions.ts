@@ -5,8 +5,8 @@ import type { ClientSocket, SocketServer } from './socketTypes';
 
 const RECHECK_BATCH_SIZE = 500;
 
-export function getRoomSockets(io: SocketServer, room: string): ClientSocket[] {
-  const socketIds = [...(io.sockets.adapter.rooms.get(room) ?? [])];
+export function getRoomSockets(io: SocketServer, rooms: string[]): ClientSocket[] {
+  const socketIds = rooms.flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])]);
   return compact(socketIds.map((socketId) => io.sockets.sockets.get(socketId)));
 }
 
@@ -45,13 +45,4 @@ export async function recheckSessions(database: Knex, sockets: ClientSocket[]): 
     sockets.forEach((socket) => socket.conn.close());
     throw error;
   }
-}
-
-export async function announceSessionChange(
-  database: Knex,
-  io: SocketServer,
-  room: string,
-): Promise<void> {
-  await recheckSessions(database, getRoomSockets(io, room));
-  io.to(room).emit('session:changed');
 }

@@ -1,17 +1,16 @@
 import type { Server as HttpServer } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 import type { ErrorCode } from '@liftline/domain';
-import { throttle } from 'es-toolkit';
 import { Server } from 'socket.io';
 import { describeError } from '../config/logger';
 import type { DatabaseSockets } from '../db/databaseSockets';
-import type { Notification } from '../repositories/notifications';
 import type { ServiceContext } from '../services/context';
 import { authenticateSocket } from './authenticateSocket';
 import { handleConnection } from './handleConnection';
-import { startListenerOutage, SYNC_INTERVAL_MS } from './listenerOutage';
+import { startListenerOutage } from './listenerOutage';
+import { createNotificationHandler } from './notificationHandler';
 import { startNotificationListener } from './notificationListener';
-import { relayNotification } from './relayNotification';
+import { createRefetchQueue } from './refetchQueue';
 import { reloadSessions } from './socketSessions';
 import type { ClientSocket, SocketServer } from './socketTypes';
 
@@ -31,24 +30,11 @@ export async function startRealtime(
     pingInterval: 10_000,
     pingTimeout: 8000,
   });
-  const requestSync = throttle(() => io.emit('sync:required'), SYNC_INTERVAL_MS);
+  const notificationHandler = createNotificationHandler(context, io);
+  const waitForRefetchPermit = createRefetchQueue(database);
   // Defined while the listener is down.
   let endOutage: (() => void) | undefined;
   let outageCount = 0;
-  let isClosed = false;
-
-  async function handleNotification(payload: string) {
-    if (isClosed) {
-      return;
-    }
-    try {
-      await relayNotification(context, io, JSON.parse(payload) as Notification);
-    } catch (error) {
-      logger.error('Notification relay failed', describeError(error));
-      // The failed read would have named the recipients, so every app refetches.
-      requestSync();
-    }
-  }
 
   function handleListenerDisconnect(error: unknown) {
     if (!endOutage) {
@@ -90,14 +76,14 @@ export async function startRealtime(
     next(endOutage ? new Error('SERVICE_UNAVAILABLE' satisfies ErrorCode) : undefined),
   );
   io.on('connection', (socket) => {
-    handleConnection(context, socket);
+    handleConnection(context, socket, waitForRefetchPermit);
     void recheckNewSocket(socket);
   });
 
   const stopListener = await startNotificationListener({
     databaseUrl: settings.DATABASE_URL,
     databaseSockets,
-    onNotification: (payload) => void handleNotification(payload),
+    onNotification: (payload) => void notificationHandler.handlePayload(payload),
     onDisconnect: handleListenerDisconnect,
     onReconnect: handleListenerReconnect,
   });
@@ -105,12 +91,11 @@ export async function startRealtime(
   return {
     /** Also ends the relay. The listener's heartbeat continues for the calls in progress. */
     closeSockets() {
-      isClosed = true;
+      notificationHandler.stopHandling();
       io.engine.close();
     },
     async stopListener() {
       endOutage?.();
-      requestSync.cancel();
       await stopListener();
     },
   };

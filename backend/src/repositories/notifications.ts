@@ -9,7 +9,13 @@ export type Notification =
   | { kind: 'message'; messageId: string; orgIds: string[] }
   | { kind: 'position'; position: AircraftPositionEvent }
   | { kind: 'fleet'; orgId: string }
-  | { kind: 'incident'; eventName: IncidentEventName; incidentId: string; version: number }
+  | {
+      kind: 'incident';
+      eventName: IncidentEventName;
+      incidentId: string;
+      version: number;
+      orgIds: string[];
+    }
   | { kind: 'sessionsRevoked'; userId: string }
   | { kind: 'userChanged'; userId: string }
   | { kind: 'organizationChanged'; orgId: string }

@@ -11,13 +11,14 @@ async function connectDispatcher() {
   return connectSocket((await createStaffedAgency()).dispatcher);
 }
 
-describe.each(['incident:join', 'incident:leave'])('%s', (eventName) => {
+describe.each(['incident:join', 'incident:leave', 'sync:permit'])('%s', (eventName) => {
   it.each([
     ['no payload', []],
     ['null', [null]],
     ['a string', ['incident']],
     ['an array', [[randomUUID()]]],
     ['binary data', [Buffer.from([0, 255])]],
+    ['an unknown priority', [{ priority: 'highest' }]],
     ['a numeric id', [{ incidentId: 1e308 }]],
     ['an array of ids', [{ incidentId: [randomUUID()] }]],
     ['an invalid id', [{ incidentId: 'not-a-uuid' }]],
@@ -39,7 +40,7 @@ describe.each(['incident:join', 'incident:leave'])('%s', (eventName) => {
   });
 });
 
-it.each(['incident:join', 'error', '__proto__', 'unknown'])(
+it.each(['incident:join', 'sync:permit', 'error', '__proto__', 'unknown'])(
   'keeps serving after the event %s without an acknowledgement',
   async (eventName) => {
     const socket = await connectDispatcher();

@@ -26,6 +26,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         gcTime: CACHE_LIFETIME_MS,
+        // `startConnection` refetches, once the server has capacity for it.
+        refetchOnReconnect: false,
         retry: (failureCount, error) =>
           failureCount < 1 && hasErrorCode(error, 'NETWORK_ERROR', 'SERVICE_UNAVAILABLE'),
       },

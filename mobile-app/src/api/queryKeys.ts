@@ -19,6 +19,7 @@ export const queryKeys = {
   },
   messages: {
     threads: ['messages', 'threads'],
+    allThreadMessages: ['messages', 'thread'],
     thread: ({ incidentId, thread }: ThreadReference) => ['messages', 'thread', incidentId, thread],
   },
   places: {

@@ -1,22 +1,18 @@
+import { getRefetchPriorities } from '@liftline/domain';
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { isUnconfirmed } from '@/api/ApiError';
-import { queryKeys } from '@/api/queryKeys';
+import {
+  createPermitRequester,
+  hasActiveIncidents,
+  hasRefetchSucceeded,
+  refetchOtherQueries,
+  refetchUrgentQueries,
+} from './cacheRefetch';
 import type { UserScope } from './userScope';
 
 const OFFLINE_DELAY_MS = 2500;
 const RETRY_DELAY_MS = 2000;
-
-/** The Active list lacks an incident that has closed, so those open on a screen count too. */
-function hasRefetchSucceeded(queryClient: QueryClient): boolean {
-  const activeList = queryClient.getQueryState(queryKeys.incidents.active);
-  const hasFailedDetail = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.incidents.allDetails, type: 'active' })
-    .some(({ state }) => isUnconfirmed(state.fetchFailureReason));
-  return activeList?.status === 'success' && activeList.fetchFailureCount === 0 && !hasFailedDetail;
-}
 
 /**
  * Keeps the user's socket connected, refetches whenever events may have been missed, and reports
@@ -28,7 +24,9 @@ export function startConnection({
   connectionStore,
   freshnessStore,
   handleErrorCode,
+  orgKind,
 }: UserScope): () => void {
+  const waitForPermit = createPermitRequester(socket);
   let offlineTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   // Incremented by every interruption, so that the result of an earlier refetch is ignored.
@@ -65,21 +63,28 @@ export function startConnection({
   async function synchronizeCache() {
     markInterrupted();
     const startCount = interruptionCount;
-    // A fetch that began before the socket joined its rooms can miss a change.
-    await queryClient.cancelQueries();
-    void queryClient.invalidateQueries();
-    // Joins the refetches that have just started, and waits for those of the incidents only.
-    await queryClient.refetchQueries(
-      { queryKey: queryKeys.incidents.all, type: 'active' },
-      { cancelRefetch: false },
-    );
-    if (startCount !== interruptionCount) {
+    const isInterrupted = () => interruptionCount !== startCount;
+    const hadActiveIncidents = hasActiveIncidents(queryClient);
+    const getPriorities = () =>
+      getRefetchPriorities(orgKind, hadActiveIncidents || hasActiveIncidents(queryClient));
+
+    await waitForPermit(getPriorities().urgentData);
+    if (isInterrupted()) {
       return;
     }
-    if (hasRefetchSucceeded(queryClient)) {
-      markLive();
-    } else {
+    await refetchUrgentQueries(queryClient);
+    if (isInterrupted()) {
+      return;
+    }
+    if (!hasRefetchSucceeded(queryClient)) {
       retryTimer = setTimeout(handleSyncRequired, RETRY_DELAY_MS);
+      return;
+    }
+    markLive();
+
+    await waitForPermit(getPriorities().otherData);
+    if (!isInterrupted()) {
+      await refetchOtherQueries(queryClient);
     }
   }
 

@@ -101,6 +101,7 @@ export async function openUserScope(
   }
 
   return {
+    orgKind: session.organization.kind,
     api,
     socket,
     queryClient,

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { ClientToServerEvents } from '@liftline/domain';
+import type { ClientToServerEvents, RefetchPriority } from '@liftline/domain';
 
 const RECONNECTION_DELAY_MS = 1000;
 
@@ -16,7 +16,10 @@ export class FakeSocket {
   private readonly emitter = new EventEmitter();
   private handshakeTimer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly performHandshake: PerformHandshake) {}
+  constructor(
+    private readonly performHandshake: PerformHandshake,
+    private readonly waitForPermit: (priority: RefetchPriority) => Promise<void>,
+  ) {}
 
   on(eventName: string, listener: (payload: unknown) => void): this {
     this.emitter.on(eventName, listener);
@@ -31,6 +34,17 @@ export class FakeSocket {
   emit(eventName: keyof ClientToServerEvents, { incidentId }: { incidentId: string }): this {
     this.rooms[eventName === 'incident:join' ? 'add' : 'delete'](`incident:${incidentId}`);
     return this;
+  }
+
+  emitWithAck(_eventName: 'sync:permit', { priority }: { priority: RefetchPriority }) {
+    return new Promise((resolve, reject) => {
+      const rejectRequest = () => reject(new Error('socket has been disconnected'));
+      this.emitter.once('disconnect', rejectRequest);
+      void this.waitForPermit(priority).then(() => {
+        this.emitter.off('disconnect', rejectRequest);
+        resolve({ ok: true });
+      });
+    });
   }
 
   connect(): this {

@@ -1,7 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
-import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode, type ErrorResponse } from '@liftline/domain';
+import {
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ErrorCode,
+  type ErrorResponse,
+  type RefetchPriority,
+} from '@liftline/domain';
 import express, { type Request, type Response } from 'express';
 import { ZodError } from 'zod';
 import type { AppSocket } from '@/adapters/types';
@@ -51,6 +56,10 @@ export class InMemoryServer {
   socketRefusalCode?: ErrorCode;
   /** Every call that reached the server, oldest first. */
   calls: { route: Route; input: unknown; token: string }[] = [];
+  /** A `sync:permit` of these priorities is not acknowledged until `clearFaults`. */
+  delayedPriorities: RefetchPriority[] = [];
+  /** The priority of every `sync:permit`, oldest first. */
+  requestedPriorities: RefetchPriority[] = [];
   readonly sockets: FakeSocket[] = [];
 
   readonly emitEvent: EmitEvent = (rooms, eventName, ...[payload]) => {
@@ -65,6 +74,7 @@ export class InMemoryServer {
 
   private readonly faults = new Map<Route, Fault>();
   private readonly delayedCalls: { connection: Socket; resume: () => void }[] = [];
+  private readonly delayedPermits: (() => void)[] = [];
   private readonly httpServer = createServer(this.createApp());
 
   get url(): string {
@@ -94,9 +104,11 @@ export class InMemoryServer {
     this.faults.delete(route);
   }
 
-  /** Removes every fault and resumes the delayed calls. */
+  /** Removes every fault and resumes the delayed calls and permits. */
   clearFaults(): void {
     this.faults.clear();
+    this.delayedPriorities = [];
+    this.delayedPermits.splice(0).forEach((grantPermit) => grantPermit());
     this.delayedCalls.splice(0).forEach(({ resume }) => resume());
   }
 
@@ -106,7 +118,7 @@ export class InMemoryServer {
   }
 
   createSocket(getToken: () => string): AppSocket {
-    const socket = new FakeSocket(() => {
+    const performHandshake = () => {
       if (!this.isReachable) {
         return undefined;
       }
@@ -115,9 +127,17 @@ export class InMemoryServer {
       }
       const { user } = this.database.authenticateToken(getToken());
       return [`user:${user.id}`, `org:${user.orgId}`];
-    });
+    };
+    const socket = new FakeSocket(performHandshake, (priority) => this.waitForPermit(priority));
     this.sockets.push(socket);
     return socket as unknown as AppSocket;
+  }
+
+  private async waitForPermit(priority: RefetchPriority): Promise<void> {
+    this.requestedPriorities.push(priority);
+    if (this.delayedPriorities.includes(priority)) {
+      await new Promise<void>((grantPermit) => this.delayedPermits.push(grantPermit));
+    }
   }
 
   private createApp() {

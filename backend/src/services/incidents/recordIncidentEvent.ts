@@ -49,5 +49,6 @@ export async function recordIncidentEvent(
     eventName: getSocketEventName(incident, entry),
     incidentId,
     version,
+    orgIds: [requestingOrgId, transportOrgId],
   });
 }

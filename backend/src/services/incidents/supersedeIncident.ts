@@ -68,6 +68,7 @@ export async function supersedeIncident(
       eventName: 'incident:updated',
       incidentId: incident.id,
       version,
+      orgIds: [incident.requestingOrgId, incident.transportOrgId],
     });
     return { turndowns, places };
   }
