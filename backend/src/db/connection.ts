@@ -1,4 +1,4 @@
-import { camelCase, isPlainObject, mapKeys, memoize, snakeCase } from 'es-toolkit';
+import { camelCase, isPlainObject, mapKeys, memoize, range, snakeCase } from 'es-toolkit';
 import knex, { type Knex, type KnexPool } from 'knex';
 import pg from 'pg';
 
@@ -27,6 +27,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 export function createConnectionPool(
   databaseUrl: string,
   connectionOptions: Knex.PgConnectionConfig = {},
+  poolOptions: Knex.PoolConfig = {},
 ): Knex {
   return knex({
     client: 'pg',
@@ -35,7 +36,7 @@ export function createConnectionPool(
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       ...connectionOptions,
     },
-    pool: { min: 0, max: 10 },
+    pool: { min: 0, max: 10, ...poolOptions },
     // Well below the app's 15 s request timeout.
     acquireConnectionTimeout: 8000,
     wrapIdentifier: (identifier, quote) =>
@@ -46,8 +47,22 @@ export function createConnectionPool(
   });
 }
 
-/** Counts a transaction as one query. A destroyed `database` has no pool. */
+/** A destroyed `database` has no pool. */
+function findPool(database: Knex): KnexPool | undefined {
+  return (database.client as { pool?: KnexPool }).pool;
+}
+
+/** Counts a transaction as one query. */
 export function countPendingQueries(database: Knex): number {
-  const { pool } = database.client as { pool?: KnexPool };
+  const pool = findPool(database);
   return pool ? pool.numUsed() + pool.numPendingAcquires() : 0;
+}
+
+/**
+ * Resets the idle timeout of every free connection. The pool would otherwise shrink between bursts,
+ * and each burst would wait for new connections and for their statements to be prepared again.
+ */
+export async function pingFreeConnections(database: Knex): Promise<void> {
+  const freeCount = findPool(database)?.numFree() ?? 0;
+  await Promise.all(range(freeCount).map(() => database.raw('select 1')));
 }

@@ -1,4 +1,5 @@
 import type { Knex } from 'knex';
+import type pg from 'pg';
 import { StartupError } from '../errors';
 import { loadBundledAddresses } from './bundledAddresses/loadBundledAddresses';
 import { createConnectionPool } from './connection';
@@ -6,6 +7,17 @@ import type { DatabaseSockets } from './databaseSockets';
 import { migrateDatabase } from './migrate';
 
 export const IDLE_TRANSACTION_TIMEOUT_MS = 6000;
+
+const SESSION_SETTINGS = [
+  // Releases the locks of a transaction whose server process has become unreachable.
+  `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
+  // A list's estimated cost grows with the history. Compiling it takes ten times its run time.
+  'set jit = off',
+].join(';');
+
+function applySessionSettings(connection: pg.Client, done: (error: Error) => void): void {
+  connection.query(SESSION_SETTINGS, done);
+}
 
 /** Throws a one-line `StartupError` that names `DATABASE_URL` if PostgreSQL does not answer. */
 export async function verifyConnection(database: Knex): Promise<void> {
@@ -39,9 +51,9 @@ export async function openServerDatabase(
 ): Promise<Knex> {
   const migrationPool = await openDatabase(databaseUrl);
   await migrationPool.destroy();
-  return createConnectionPool(databaseUrl, {
-    stream: createSocket,
-    // Releases the locks of a transaction whose server process has become unreachable.
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
+  return createConnectionPool(
+    databaseUrl,
+    { stream: createSocket },
+    { afterCreate: applySessionSettings },
+  );
 }

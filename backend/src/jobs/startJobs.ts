@@ -1,5 +1,6 @@
 import { schedule } from 'node-cron';
 import { describeError } from '../config/logger';
+import { pingFreeConnections } from '../db/connection';
 import { repeatPendingAlerts } from '../services/alerts/incidentAlerts';
 import { removeExpiredSessionsAndCodes } from '../services/auth/sessions';
 import type { ServiceContext } from '../services/context';
@@ -12,6 +13,12 @@ const JOBS = [
     name: 'remove-expired-sessions',
     cronExpression: '*/10 * * * * *',
     runJob: ({ database }: ServiceContext) => removeExpiredSessionsAndCodes(database),
+  },
+  // The pool closes a connection after 30 s without use.
+  {
+    name: 'ping-connections',
+    cronExpression: '*/10 * * * * *',
+    runJob: ({ database }: ServiceContext) => pingFreeConnections(database),
   },
 ];
 
