@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { getErrorDetails } from '@/api/ApiError';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -34,6 +35,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 
   function handleMutationError(error: Error) {
     playErrorHaptic();
+    // A small phone has no room for both the keyboard and the failure's notice.
+    Keyboard.dismiss();
     for (const [field, message] of listFieldErrors(error)) {
       form.setError(field as Path<Input>, { message });
     }

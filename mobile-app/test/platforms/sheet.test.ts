@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   buildAlert,
   cancelIncident,
@@ -6,8 +7,10 @@ import {
   phone,
   renderSignedInApp,
   runAction,
+  server,
   SPECIALIST,
   tapControl,
+  tapGuardedButton,
 } from '../support';
 
 let incident;
@@ -55,4 +58,13 @@ describe('TalkBack', () => {
     const backButton = screen.getByLabelText('Back', { includeHiddenElements: true });
     expect(isHiddenFromTalkBack(backButton)).toBe(false);
   });
+});
+
+it('closes the keyboard when the submission fails', async () => {
+  server.setFault('POST /incidents/:id/status', 'SERVICE_UNAVAILABLE');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await tapGuardedButton(/^Accept with/);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -66,7 +66,9 @@ export function useAssignmentForm(
 
   return {
     control,
-    selectedOffer: offers.find(({ aircraft }) => aircraft.id === aircraftId),
+    selectedOffer: aircraftId
+      ? offers.find(({ aircraft }) => aircraft.id === aircraftId)
+      : defaultOffer,
     selectOffer,
     submitForm,
     formError,
