@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit';
+import { limitAsync, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../support/api';
 import { startServerProcess } from '../support/faults/serverProcess';
 import { lockTable } from '../support/faults/tableLock';
-import { buildSceneRequest, createTestIncident, fetchIncident } from '../support/incidents';
+import {
+  buildSceneRequest,
+  createTestIncident,
+  fetchIncident,
+  postStatus,
+} from '../support/incidents';
 import { createLinkedOrganizations } from '../support/records';
 import { getTestServer, setUpTestServer } from '../support/testServer';
 
-const WRITE_COUNT = 40;
+const WRITE_COUNT = 60;
+const CONCURRENT_WRITE_COUNT = 20;
 const ACKNOWLEDGED_COUNT_AT_KILL = 10;
 
 setUpTestServer();
@@ -29,16 +35,16 @@ describe.each([
     const server = await startServerProcess();
     const acknowledgedRecords = [];
 
-    await Promise.allSettled(
-      bodies.map(async (body) => {
-        const request = server.createClient(dispatcher).post(`/${resource}`).send(body);
-        const { id, clientId } = (await request.expect(201)).body;
-        acknowledgedRecords.push({ id, clientId });
-        if (acknowledgedRecords.length === ACKNOWLEDGED_COUNT_AT_KILL) {
-          await server.stop('SIGKILL');
-        }
-      }),
-    );
+    // The limit leaves writes both in progress and unsent at the kill.
+    const sendWrite = limitAsync(async (body) => {
+      const request = server.createClient(dispatcher).post(`/${resource}`).send(body);
+      const { id, clientId } = (await request.expect(201)).body;
+      acknowledgedRecords.push({ id, clientId });
+      if (acknowledgedRecords.length === ACKNOWLEDGED_COUNT_AT_KILL) {
+        await server.stop('SIGKILL');
+      }
+    }, CONCURRENT_WRITE_COUNT);
+    await Promise.allSettled(bodies.map((body) => sendWrite(body)));
     expect(acknowledgedRecords.length).toBeGreaterThanOrEqual(ACKNOWLEDGED_COUNT_AT_KILL);
     return { dispatcher, bodies, acknowledgedRecords };
   }
@@ -70,17 +76,31 @@ describe.each([
   });
 });
 
-it('rolls back a status change that is killed before its event is stored', async () => {
-  const { dispatcher } = await createLinkedOrganizations();
-  const incident = await createTestIncident(dispatcher);
-  const server = await startServerProcess();
-  const lock = await lockTable('incident_events');
-  const request = server.createClient(dispatcher).post(`/incidents/${incident.id}/status`);
-  const settledCall = Promise.allSettled([request.send({ status: 'cancelled' })]);
-  await lock.waitForBlockedQueries();
+describe('SIGKILL before the event of a status change is stored', () => {
+  async function killServerDuringCancellation() {
+    const { dispatcher } = await createLinkedOrganizations();
+    const incident = await createTestIncident(dispatcher);
+    const server = await startServerProcess();
+    const lock = await lockTable('incident_events');
+    const request = server.createClient(dispatcher).post(`/incidents/${incident.id}/status`);
+    const settledCall = Promise.allSettled([request.send({ status: 'cancelled' })]);
+    await lock.waitForBlockedQueries();
+    await server.stop('SIGKILL');
+    await Promise.all([settledCall, lock.releaseLock()]);
+    return { dispatcher, incident };
+  }
 
-  await server.stop('SIGKILL');
+  it('rolls the change back', async () => {
+    const { dispatcher, incident } = await killServerDuringCancellation();
 
-  await Promise.all([settledCall, lock.releaseLock()]);
-  expect(await fetchIncident(dispatcher, incident)).toEqual(incident);
+    expect(await fetchIncident(dispatcher, incident)).toEqual(incident);
+  });
+
+  it('stores one event when the change is retried', async () => {
+    const { dispatcher, incident } = await killServerDuringCancellation();
+
+    const response = await postStatus(dispatcher, incident, { status: 'cancelled' });
+
+    expect(response.body.events).toMatchObject([{ status: 'requested' }, { status: 'cancelled' }]);
+  });
 });
