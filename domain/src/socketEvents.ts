@@ -43,8 +43,8 @@ export type RefetchPriority = (typeof REFETCH_PRIORITIES)[number];
 /** Comm centers and teams with an incident go first, and active incidents before other data. */
 export function getRefetchPriorities(orgKind: OrganizationKind, hasActiveIncidents: boolean) {
   return orgKind === 'transport_company' || hasActiveIncidents
-    ? ({ urgentData: 'high', otherData: 'normal' } as const)
-    : ({ urgentData: 'normal', otherData: 'low' } as const);
+    ? ({ urgentPriority: 'high', otherPriority: 'normal' } as const)
+    : ({ urgentPriority: 'normal', otherPriority: 'low' } as const);
 }
 
 export interface ClientToServerEvents {

@@ -60,6 +60,6 @@ export function handleConnection(
   answerRequests(socket, 'incident:join', (payload) => applyRoomRequest(payload, joinRoom));
   answerRequests(socket, 'incident:leave', (payload) => applyRoomRequest(payload, leaveRoom));
   answerRequests(socket, 'sync:permit', (payload) =>
-    waitForRefetchPermit(permitRequestSchema.parse(payload).priority),
+    waitForRefetchPermit(actor.sessionId, permitRequestSchema.parse(payload).priority),
   );
 }

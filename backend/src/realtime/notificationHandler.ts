@@ -38,16 +38,16 @@ export function createNotificationHandler(context: ServiceContext, io: SocketSer
     try {
       await relayOrRequestSync(JSON.parse(payload) as Notification);
     } catch (error) {
-      context.logger.error('Notification names no recipients', describeError(error));
+      context.logger.error('Notification payload is invalid', describeError(error));
       syncAllSockets();
     }
   }
 
-  function stopHandling() {
+  function stopRelay() {
     isStopped = true;
     syncStaleRooms.cancel();
     syncAllSockets.cancel();
   }
 
-  return { handlePayload, stopHandling };
+  return { handlePayload, stopRelay };
 }

@@ -91,7 +91,7 @@ export async function startRealtime(
   return {
     /** Also ends the relay. The listener's heartbeat continues for the calls in progress. */
     closeSockets() {
-      notificationHandler.stopHandling();
+      notificationHandler.stopRelay();
       io.engine.close();
     },
     async stopListener() {

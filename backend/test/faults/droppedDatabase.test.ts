@@ -48,7 +48,10 @@ describe('10 dropped connections', { timeout: 60_000 }, () => {
     const socket = await connectSocket(dispatcher, deployment.server.url);
     let latestRefetch;
     socket.on('sync:required', () => {
-      latestRefetch = client.get(`/incidents/${incident.id}`).then(({ body }) => body);
+      latestRefetch = socket
+        .emitWithAck('sync:permit', { priority: 'high' })
+        .then(() => client.get(`/incidents/${incident.id}`))
+        .then(({ body }) => body);
     });
 
     for (const outageNumber of range(1, DROP_COUNT + 1)) {

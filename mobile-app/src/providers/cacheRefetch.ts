@@ -1,66 +1,76 @@
-import type { Incident, RefetchPriority } from '@liftline/domain';
-import { partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
-import type { AppSocket } from '@/adapters/types';
+import type { Incident } from '@liftline/domain';
+import {
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { isUnconfirmed } from '@/api/ApiError';
 import { queryKeys } from '@/api/queryKeys';
 
-const LIVE_QUERY_KEYS = [queryKeys.incidents.active, queryKeys.incidents.allDetails];
-const URGENT_QUERY_KEYS = [...LIVE_QUERY_KEYS, queryKeys.messages.allThreadMessages];
+const { incidents, messages } = queryKeys;
 
-function isUrgentQuery({ queryKey }: Query): boolean {
-  return URGENT_QUERY_KEYS.some((urgentKey) => partialMatchKey(queryKey, urgentKey));
+function matchesAnyKey({ queryKey }: Query, keys: QueryKey[]): boolean {
+  return keys.some((key) => partialMatchKey(queryKey, key));
 }
 
-async function restartMatchingQueries(
-  queryClient: QueryClient,
-  predicate: (query: Query) => boolean,
-): Promise<void> {
+async function startRefetches(queryClient: QueryClient, predicate: (query: Query) => boolean) {
   // A fetch that began before the socket joined its rooms can miss a change.
   await queryClient.cancelQueries({ predicate });
   void queryClient.invalidateQueries({ predicate });
 }
 
-/** Refetches the Active list and the incidents and threads on screen. Waits for the incidents. */
-export async function refetchUrgentQueries(queryClient: QueryClient): Promise<void> {
-  await restartMatchingQueries(queryClient, isUrgentQuery);
-  await Promise.all(
-    LIVE_QUERY_KEYS.map((queryKey) =>
-      queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false }),
-    ),
+/** Waits for the incidents among `keys`, but not for the messages. */
+async function refetchKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
+  const predicate = (query: Query) => matchesAnyKey(query, keys);
+  await startRefetches(queryClient, predicate);
+  await queryClient.refetchQueries(
+    { queryKey: incidents.all, type: 'active', predicate },
+    { cancelRefetch: false },
   );
 }
 
-export function refetchOtherQueries(queryClient: QueryClient): Promise<void> {
-  return restartMatchingQueries(queryClient, (query) => !isUrgentQuery(query));
+export function listActiveIds(queryClient: QueryClient): string[] {
+  return (queryClient.getQueryData<Incident[]>(incidents.active) ?? []).map(({ id }) => id);
+}
+
+/** Refetches what concerns the incidents that are or were active. Returns the refetched keys. */
+export async function refetchUrgentQueries(
+  queryClient: QueryClient,
+  previousActiveIds: string[],
+): Promise<QueryKey[]> {
+  const firstKeys = [incidents.active, incidents.allDetails, messages.allThreadMessages];
+  await refetchKeys(queryClient, firstKeys);
+  if (!hasRefetchSucceeded(queryClient)) {
+    return firstKeys;
+  }
+
+  const activeIds = listActiveIds(queryClient);
+  const dependentKeys: QueryKey[] = [];
+  if (activeIds.length + previousActiveIds.length > 0) {
+    dependentKeys.push(messages.threads);
+  }
+  // The Active screen takes a decline that a teammate has acknowledged from Recent.
+  if (previousActiveIds.some((id) => !activeIds.includes(id))) {
+    dependentKeys.push(incidents.allRecent);
+  }
+  await refetchKeys(queryClient, dependentKeys);
+  return [...firstKeys, ...dependentKeys];
+}
+
+export function refetchOtherQueries(
+  queryClient: QueryClient,
+  refetchedKeys: QueryKey[],
+): Promise<void> {
+  return startRefetches(queryClient, (query) => !matchesAnyKey(query, refetchedKeys));
 }
 
 /** The Active list lacks an incident that has closed, so those open on a screen count too. */
 export function hasRefetchSucceeded(queryClient: QueryClient): boolean {
-  const activeList = queryClient.getQueryState(queryKeys.incidents.active);
+  const activeList = queryClient.getQueryState(incidents.active);
   const hasFailedDetail = queryClient
     .getQueryCache()
-    .findAll({ queryKey: queryKeys.incidents.allDetails, type: 'active' })
+    .findAll({ queryKey: incidents.allDetails, type: 'active' })
     .some(({ state }) => isUnconfirmed(state.fetchFailureReason));
   return activeList?.status === 'success' && activeList.fetchFailureCount === 0 && !hasFailedDetail;
-}
-
-export function hasActiveIncidents(queryClient: QueryClient): boolean {
-  return Boolean(queryClient.getQueryData<Incident[]>(queryKeys.incidents.active)?.length);
-}
-
-/**
- * Returns the function that waits until the server has capacity for a refetch, or the socket
- * disconnects. A repeated call joins the pending request, and so keeps its position in the queue.
- */
-export function createPermitRequester(socket: AppSocket) {
-  const pendingPermits = new Map<RefetchPriority, Promise<unknown>>();
-
-  return function waitForPermit(priority: RefetchPriority): Promise<unknown> {
-    const removePermit = () => pendingPermits.delete(priority);
-    const permit =
-      pendingPermits.get(priority) ??
-      socket.emitWithAck('sync:permit', { priority }).then(removePermit, removePermit);
-    pendingPermits.set(priority, permit);
-    return permit;
-  };
 }

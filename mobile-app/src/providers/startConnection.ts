@@ -1,11 +1,10 @@
-import { getRefetchPriorities } from '@liftline/domain';
+import { getRefetchPriorities, type RefetchPriority } from '@liftline/domain';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import {
-  createPermitRequester,
-  hasActiveIncidents,
   hasRefetchSucceeded,
+  listActiveIds,
   refetchOtherQueries,
   refetchUrgentQueries,
 } from './cacheRefetch';
@@ -26,7 +25,6 @@ export function startConnection({
   handleErrorCode,
   orgKind,
 }: UserScope): () => void {
-  const waitForPermit = createPermitRequester(socket);
   let offlineTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   // Incremented by every interruption, so that the result of an earlier refetch is ignored.
@@ -60,19 +58,27 @@ export function startConnection({
     }
   }
 
+  /** Waits until the server has capacity for a refetch, or the socket disconnects. */
+  async function waitForPermit(priority: RefetchPriority) {
+    await socket.emitWithAck('sync:permit', { priority }).catch(() => undefined);
+  }
+
   async function synchronizeCache() {
     markInterrupted();
     const startCount = interruptionCount;
     const isInterrupted = () => interruptionCount !== startCount;
-    const hadActiveIncidents = hasActiveIncidents(queryClient);
+    const previousActiveIds = listActiveIds(queryClient);
     const getPriorities = () =>
-      getRefetchPriorities(orgKind, hadActiveIncidents || hasActiveIncidents(queryClient));
+      getRefetchPriorities(
+        orgKind,
+        previousActiveIds.length + listActiveIds(queryClient).length > 0,
+      );
 
-    await waitForPermit(getPriorities().urgentData);
+    await waitForPermit(getPriorities().urgentPriority);
     if (isInterrupted()) {
       return;
     }
-    await refetchUrgentQueries(queryClient);
+    const refetchedKeys = await refetchUrgentQueries(queryClient, previousActiveIds);
     if (isInterrupted()) {
       return;
     }
@@ -82,9 +88,9 @@ export function startConnection({
     }
     markLive();
 
-    await waitForPermit(getPriorities().otherData);
+    await waitForPermit(getPriorities().otherPriority);
     if (!isInterrupted()) {
-      await refetchOtherQueries(queryClient);
+      await refetchOtherQueries(queryClient, refetchedKeys);
     }
   }
 
