@@ -23,7 +23,7 @@ export function createNotificationHandler(context: ServiceContext, io: SocketSer
   async function relayOrRequestSync(notification: Notification) {
     const rooms = getRecipientRooms(notification);
     try {
-      await relayNotification(context, io, notification);
+      await relayNotification(context, io, notification, rooms);
     } catch (error) {
       context.logger.error('Notification relay failed', describeError(error));
       rooms.forEach((room) => staleRooms.add(room));

@@ -2,17 +2,16 @@ import { selectCommittedIncident } from '../repositories/incidents/incidentDetai
 import { selectMessage } from '../repositories/messages';
 import type { Notification } from '../repositories/notifications';
 import type { ServiceContext } from '../services/context';
-import { getRecipientRooms } from './recipientRooms';
 import { getRoomSockets, recheckSessions } from './socketSessions';
 import type { SocketServer } from './socketTypes';
 
-/** Emits the socket event for a database notification to this process's sockets. */
+/** Emits the socket event for a database notification to this process's sockets in `rooms`. */
 export async function relayNotification(
   { database }: ServiceContext,
   io: SocketServer,
   notification: Notification,
+  rooms: string[],
 ): Promise<void> {
-  const rooms = getRecipientRooms(notification);
   if (!rooms.some((room) => io.sockets.adapter.rooms.has(room))) {
     return;
   }

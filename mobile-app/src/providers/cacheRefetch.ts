@@ -34,6 +34,13 @@ export function listActiveIds(queryClient: QueryClient): string[] {
   return (queryClient.getQueryData<Incident[]>(incidents.active) ?? []).map(({ id }) => id);
 }
 
+export function hasOrHadActiveIncidents(
+  queryClient: QueryClient,
+  previousActiveIds: string[],
+): boolean {
+  return previousActiveIds.length > 0 || listActiveIds(queryClient).length > 0;
+}
+
 /** Refetches what concerns the incidents that are or were active. Returns the refetched keys. */
 export async function refetchUrgentQueries(
   queryClient: QueryClient,
@@ -47,7 +54,7 @@ export async function refetchUrgentQueries(
 
   const activeIds = listActiveIds(queryClient);
   const dependentKeys: QueryKey[] = [];
-  if (activeIds.length + previousActiveIds.length > 0) {
+  if (hasOrHadActiveIncidents(queryClient, previousActiveIds)) {
     dependentKeys.push(messages.threads);
   }
   // The Active screen takes a decline that a teammate has acknowledged from Recent.

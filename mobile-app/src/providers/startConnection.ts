@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import {
+  hasOrHadActiveIncidents,
   hasRefetchSucceeded,
   listActiveIds,
   refetchOtherQueries,
@@ -69,10 +70,7 @@ export function startConnection({
     const isInterrupted = () => interruptionCount !== startCount;
     const previousActiveIds = listActiveIds(queryClient);
     const getPriorities = () =>
-      getRefetchPriorities(
-        orgKind,
-        previousActiveIds.length + listActiveIds(queryClient).length > 0,
-      );
+      getRefetchPriorities(orgKind, hasOrHadActiveIncidents(queryClient, previousActiveIds));
 
     await waitForPermit(getPriorities().urgentPriority);
     if (isInterrupted()) {

@@ -20,7 +20,6 @@ interface QueryListProps<Item> {
   /** The result of `useQuery` or `useInfiniteQuery`, with the items as `data`. */
   query: ListQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-
   empty: EmptyViewProps;
   header?: ReactElement;
 }

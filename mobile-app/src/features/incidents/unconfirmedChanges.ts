@@ -22,7 +22,7 @@ const CHANGE_LABELS: Partial<Record<IncidentCommand['kind'] | IncidentStatus, st
   details_updated: 'Update',
 };
 
-export function getChangeLabel(command: IncidentCommand): string {
+export function getCommandLabel(command: IncidentCommand): string {
   return (
     CHANGE_LABELS[command.kind === 'status' ? command.body.status : command.kind] ?? 'Status change'
   );

@@ -1,7 +1,7 @@
 import type { Incident } from '@liftline/domain';
 import { queryKeys } from '@/api/queryKeys';
 import { getOtherOrganization } from '@/features/incidents/incidentText';
-import { filterOutstandingChanges, getChangeLabel } from '@/features/incidents/unconfirmedChanges';
+import { filterOutstandingChanges, getCommandLabel } from '@/features/incidents/unconfirmedChanges';
 import { hasDraftContent } from '@/features/request/hooks/useDraftActions';
 import { useConfirmation } from '@/providers/DialogHost';
 import { useSession, useUserScope } from '@/providers/userScope';
@@ -23,7 +23,7 @@ export function useSignOut(): () => Promise<void> {
 
     return outstandingChanges.map(({ incidentId, command }) => {
       const incident = activeIncidents?.find(({ id }) => id === incidentId);
-      const changeName = getChangeLabel(command).toLowerCase();
+      const changeName = getCommandLabel(command).toLowerCase();
       return incident
         ? `Your ${changeName} for ${incident.number} is not confirmed. Call ${getOtherOrganization(incident, orgId).name}, who may not have received it.`
         : `Your ${changeName} is not confirmed. Call to check that it arrived.`;

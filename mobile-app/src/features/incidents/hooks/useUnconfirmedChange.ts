@@ -3,7 +3,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { queryKeys } from '@/api/queryKeys';
 import { useSession, useUserScope } from '@/providers/userScope';
-import { getChangeLabel, isOutstanding } from '../unconfirmedChanges';
+import { getCommandLabel, isOutstanding } from '../unconfirmedChanges';
 
 /** Returns the user's latest change of `incident` whose outcome is unknown, unless one is being sent. */
 export function useUnconfirmedChange(incident: Incident) {
@@ -23,7 +23,7 @@ export function useUnconfirmedChange(incident: Incident) {
   const { command } = change;
   return {
     command,
-    label: getChangeLabel(command),
+    label: getCommandLabel(command),
     dismiss: () =>
       void unconfirmedChangeStore.setState(({ changes }) => ({
         changes: changes.filter((candidate) => candidate !== change),

@@ -71,7 +71,6 @@ export function ActiveScreen() {
         query={rowsQuery}
         header={areAlertsAudible ? undefined : <AlertPermissionNotice />}
         empty={{ icon: 'rotor', title: 'No active incidents', message: EMPTY_MESSAGES[role] }}
-
         renderItem={(row) =>
           'sectionTitle' in row ? (
             <SectionLabel>{row.sectionTitle}</SectionLabel>
